@@ -1,0 +1,101 @@
+// Android 7 ships SQLite 3.9 and runs one statement per call.
+// A column is the snake_case form of its model field. `sequence` is the
+// insertion order, which does not depend on the wall clock.
+const VERSION_1 = [
+  `CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    installation_id TEXT NOT NULL,
+    disclaimer_accepted_at TEXT NOT NULL,
+    pin_hash TEXT NOT NULL,
+    pin_salt TEXT NOT NULL,
+    pin_iteration_count INTEGER NOT NULL,
+    failed_attempt_count INTEGER NOT NULL DEFAULT 0,
+    lockout_ends_at TEXT,
+    study_ms_per_junction INTEGER NOT NULL,
+    response_timeout_ms INTEGER NOT NULL,
+    retry_cap INTEGER NOT NULL
+  )`,
+  `CREATE TABLE participants (
+    sequence INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    code TEXT COLLATE NOCASE UNIQUE,
+    study_label TEXT,
+    note TEXT,
+    last_evaluation_number INTEGER,
+    created_at TEXT,
+    withdrawn_at TEXT,
+    deleted_at TEXT,
+    CHECK ((code IS NULL) = (deleted_at IS NOT NULL))
+  )`,
+  `CREATE TABLE used_seeds (
+    sequence INTEGER PRIMARY KEY,
+    participant_id TEXT NOT NULL REFERENCES participants (id),
+    seed INTEGER NOT NULL,
+    junction_count INTEGER NOT NULL,
+    UNIQUE (participant_id, seed)
+  )`,
+  `CREATE TABLE sessions (
+    sequence INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    participant_id TEXT NOT NULL REFERENCES participants (id),
+    kind TEXT NOT NULL CHECK (kind IN ('training', 'evaluation')),
+    training_index INTEGER,
+    evaluation_number INTEGER,
+    seed INTEGER NOT NULL,
+    route_version INTEGER NOT NULL,
+    junction_count INTEGER NOT NULL,
+    status TEXT NOT NULL
+      CHECK (status IN ('created', 'studying', 'recalling', 'completed', 'aborted')),
+    started_at TEXT NOT NULL,
+    ended_at TEXT,
+    abort_reason TEXT,
+    pause_count INTEGER NOT NULL DEFAULT 0,
+    is_gate_overridden INTEGER NOT NULL,
+    invalid_reason TEXT,
+    visit_label TEXT,
+    study_ms_per_junction INTEGER NOT NULL,
+    response_timeout_ms INTEGER NOT NULL,
+    retry_cap INTEGER NOT NULL,
+    app_version TEXT NOT NULL,
+    platform TEXT NOT NULL,
+    os_version TEXT NOT NULL,
+    installation_id TEXT NOT NULL,
+    UNIQUE (participant_id, evaluation_number)
+  )`,
+  `CREATE TABLE junctions (
+    session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    junction_index INTEGER NOT NULL,
+    landmark_id TEXT NOT NULL,
+    correct_turn TEXT NOT NULL CHECK (correct_turn IN ('left', 'straight', 'right')),
+    PRIMARY KEY (session_id, junction_index)
+  ) WITHOUT ROWID`,
+  `CREATE TABLE responses (
+    sequence INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    junction_index INTEGER NOT NULL,
+    attempt INTEGER NOT NULL,
+    chosen TEXT NOT NULL CHECK (chosen IN ('left', 'straight', 'right', 'timeout')),
+    correct INTEGER NOT NULL,
+    latency_ms INTEGER,
+    shown_at TEXT NOT NULL,
+    is_reminder_shown INTEGER NOT NULL,
+    UNIQUE (session_id, junction_index, attempt),
+    CHECK ((latency_ms IS NULL) = (chosen = 'timeout'))
+  )`,
+  `CREATE TABLE scores (
+    session_id TEXT PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    first_try_correct INTEGER NOT NULL,
+    accuracy_pct REAL NOT NULL,
+    mean_latency_ms INTEGER,
+    median_latency_ms INTEGER,
+    cumulative_errors INTEGER NOT NULL,
+    timeouts INTEGER NOT NULL
+  ) WITHOUT ROWID`,
+];
+
+/**
+ * The statements of each schema version, from version 1. Append a version for
+ * every change; never edit a released one.
+ */
+export const MIGRATIONS = [VERSION_1];

@@ -1,0 +1,67 @@
+import {createUuid} from 'utils/uuid';
+import {
+  insertRecord,
+  selectRecord,
+  selectRecords,
+  updateRecord,
+} from './records';
+
+const IS_UNFINISHED = "status IN ('created', 'studying', 'recalling')";
+
+export const appendResponse = (transaction, sessionId, response) =>
+  insertRecord(transaction, 'responses', {
+    id: createUuid(transaction.random),
+    sessionId,
+    ...response,
+  });
+
+export const saveScore = (transaction, sessionId, score) =>
+  insertRecord(transaction, 'scores', {sessionId, ...score});
+
+/**
+ * Brings an unfinished session up to progress: the responses not yet stored, the
+ * score and the status. It is idempotent, so a retry stores each response once.
+ */
+export const saveProgress = async (transaction, progress) => {
+  const {sessionId, status, abortReason, pauseCount, responses, score} =
+    progress;
+  const storedSession = await selectRecord(
+    transaction,
+    `SELECT (SELECT COUNT(*) FROM responses WHERE session_id = sessions.id) AS response_count
+     FROM sessions WHERE id = ? AND ${IS_UNFINISHED}`,
+    [sessionId],
+  );
+  if (!storedSession) {
+    return;
+  }
+  for (const response of responses.slice(storedSession.responseCount)) {
+    await appendResponse(transaction, sessionId, response);
+  }
+  if (score) {
+    await saveScore(transaction, sessionId, score);
+  }
+  const hasEnded = status === 'completed' || status === 'aborted';
+  await updateRecord(transaction, 'sessions', sessionId, {
+    status,
+    abortReason,
+    pauseCount,
+    endedAt: hasEnded ? transaction.timestamp : null,
+  });
+};
+
+/** Lists the sessions that are neither completed nor aborted, newest first. */
+export const listUnfinishedSessions = connection =>
+  selectRecords(
+    connection,
+    `SELECT id, participant_id FROM sessions WHERE ${IS_UNFINISHED} ORDER BY sequence DESC`,
+  );
+
+/** ended_at stays null, because the time of the termination is unknown. */
+export const abortUnfinishedSessions = async transaction => {
+  for (const session of await listUnfinishedSessions(transaction)) {
+    await updateRecord(transaction, 'sessions', session.id, {
+      status: 'aborted',
+      abortReason: 'interrupted',
+    });
+  }
+};
