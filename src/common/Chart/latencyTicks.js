@@ -1,0 +1,21 @@
+import {formatSeconds} from 'utils/format';
+
+const MAX_INTERVAL_COUNT = 4;
+
+// The last interval covers the longest response timeout.
+const TICK_INTERVALS_MS = [500, 1000, 2000, 5000, 10000, 15000];
+
+/** Returns Chart ticks from zero to the first round value that covers latencies. */
+export const createLatencyTicks = latencies => {
+  const maxLatencyMs = Math.max(1000, ...latencies);
+  const intervalMs = TICK_INTERVALS_MS.find(
+    interval => interval * MAX_INTERVAL_COUNT >= maxLatencyMs,
+  );
+  return Array.from(
+    {length: Math.ceil(maxLatencyMs / intervalMs) + 1},
+    (_, index) => ({
+      value: index * intervalMs,
+      label: formatSeconds(index * intervalMs),
+    }),
+  );
+};

@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import Icon from 'common/Icon/Icon';
+import {BodyText} from 'common/Text/Text';
+import Metrics from 'theme/Metrics';
+import Tones from 'theme/Tones';
+
+const Notice = ({message, tone = 'info', action}) => {
+  const {color, backgroundColor, icon} = Tones[tone];
+  return (
+    <View style={[styles.notice, {backgroundColor}]}>
+      <Icon name={icon} size={20} color={color} />
+      <BodyText
+        role={tone === 'info' ? undefined : 'alert'}
+        style={[styles.message, {color}]}>
+        {message}
+      </BodyText>
+      {action}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: Metrics.gap,
+    paddingVertical: 12,
+    borderRadius: Metrics.radius,
+  },
+  message: {flexGrow: 1, flexShrink: 1},
+});
+
+export default Notice;

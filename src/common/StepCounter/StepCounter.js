@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ParticipantText} from 'common/Text/Text';
+import useLayout from 'hooks/useLayout';
+import Colors from 'theme/Colors';
+import Metrics from 'theme/Metrics';
+
+/** The counter in the top left corner of the study and recall phases. */
+const StepCounter = ({label}) => {
+  const insets = useSafeAreaInsets();
+  const {pagePadding} = useLayout();
+  return (
+    <View
+      style={[
+        styles.counter,
+        {
+          top: insets.top + pagePadding,
+          left: insets.left + pagePadding,
+          paddingHorizontal: pagePadding,
+        },
+      ]}>
+      <ParticipantText isStrong style={styles.label}>
+        {label}
+      </ParticipantText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  counter: {
+    position: 'absolute',
+    paddingVertical: 8,
+    borderRadius: Metrics.largeRadius,
+    backgroundColor: Colors.navy,
+    pointerEvents: 'none',
+  },
+  label: {color: Colors.white},
+});
+
+export default StepCounter;

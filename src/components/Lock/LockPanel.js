@@ -1,0 +1,25 @@
+import Notice from 'common/Notice/Notice';
+import PinForm from 'common/PinForm/PinForm';
+import BrandPanel from 'common/SplitScreen/BrandPanel';
+import SplitScreen from 'common/SplitScreen/SplitScreen';
+import {BodyText, TitleText} from 'common/Text/Text';
+import useBackButton from 'hooks/useBackButton';
+
+const LockPanel = ({isSessionInterrupted = false, onUnlock}) => {
+  useBackButton();
+  return (
+    <SplitScreen illustration={<BrandPanel />}>
+      <TitleText>Locked</TitleText>
+      {isSessionInterrupted && (
+        <Notice
+          tone="warning"
+          message="Session interrupted. A new session is required."
+        />
+      )}
+      <BodyText>Enter the supervisor PIN to continue.</BodyText>
+      <PinForm onVerified={onUnlock} />
+    </SplitScreen>
+  );
+};
+
+export default LockPanel;

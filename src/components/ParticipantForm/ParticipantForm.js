@@ -1,0 +1,55 @@
+import Button from 'common/Button/Button';
+import ButtonRow from 'common/Button/ButtonRow';
+import Card from 'common/Card/Card';
+import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import Page from 'common/Page/Page';
+import PageHeader from 'common/Page/PageHeader';
+import TextField from 'common/TextField/TextField';
+import styles from './styles';
+import useParticipantForm from './useParticipantForm';
+
+const ParticipantForm = ({navigation, route}) => {
+  const participant = route.params?.participant;
+  const form = useParticipantForm(participant);
+
+  return (
+    <Page>
+      <PageHeader
+        title={participant ? 'Edit participant' : 'New participant'}
+        onBack={navigation.goBack}
+      />
+      <Card style={styles.card}>
+        <TextField
+          label="Study code"
+          hint="Codes must not contain names. Up to 20 letters, digits and hyphens."
+          autoCapitalize="characters"
+          autoFocus={!participant}
+          onSubmitEditing={form.submitForm}
+          {...form.getFieldProps('code')}
+        />
+        <TextField
+          label="Study or site label"
+          hint="Optional. Up to 60 characters."
+          {...form.getFieldProps('studyLabel')}
+        />
+        <TextField
+          label="Note"
+          hint="Optional. Up to 2,000 characters. Leave out anything that identifies the participant."
+          multiline
+          {...form.getFieldProps('note')}
+        />
+        <SaveErrorNotice error={form.error} />
+        <ButtonRow>
+          <Button
+            label="Cancel"
+            variant="secondary"
+            onPress={navigation.goBack}
+          />
+          <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
+        </ButtonRow>
+      </Card>
+    </Page>
+  );
+};
+
+export default ParticipantForm;

@@ -1,0 +1,27 @@
+import {TRAININGS} from 'assessment/training';
+import {StrongText} from 'common/Text/Text';
+import {MISSING_VALUE} from 'utils/format';
+
+export const PARTICIPANT_COLUMNS = [
+  {
+    title: 'Code',
+    minWidth: 130,
+    renderCell: participant => <StrongText>{participant.code}</StrongText>,
+  },
+  {
+    title: 'Study or site',
+    minWidth: 160,
+    renderCell: participant => participant.studyLabel ?? MISSING_VALUE,
+  },
+  {
+    title: 'Training',
+    minWidth: 90,
+    renderCell: participant =>
+      `${participant.completedTrainingCount}/${TRAININGS.length}`,
+  },
+  {
+    title: 'Evaluations',
+    minWidth: 115,
+    renderCell: participant => participant.evaluationCount,
+  },
+];

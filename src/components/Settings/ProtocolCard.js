@@ -1,0 +1,53 @@
+import Button from 'common/Button/Button';
+import ButtonRow from 'common/Button/ButtonRow';
+import Card from 'common/Card/Card';
+import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import {BodyText} from 'common/Text/Text';
+import TextField from 'common/TextField/TextField';
+import {showToast} from 'common/Toast/ToastHost';
+import useDiscardGuard from 'hooks/useDiscardGuard';
+import useForm from 'hooks/useForm';
+import useServices from 'hooks/useServices';
+import {formatProtocolText, parseProtocolText} from './protocolText';
+
+const ProtocolCard = ({settings}) => {
+  const {repository} = useServices();
+  const form = useForm(formatProtocolText(settings), async values => {
+    await repository.saveSettings(parseProtocolText(values));
+    showToast('Settings saved');
+  });
+  useDiscardGuard(form.hasChanges);
+
+  return (
+    <Card title="Protocol">
+      <BodyText>
+        Changes apply to new sessions. Each session keeps the settings it began
+        with.
+      </BodyText>
+      <TextField
+        label="Study time per junction (seconds)"
+        hint="1 to 15 seconds."
+        inputMode="decimal"
+        {...form.getFieldProps('studyMsPerJunction')}
+      />
+      <TextField
+        label="Response timeout (seconds)"
+        hint="3 to 60 seconds."
+        inputMode="decimal"
+        {...form.getFieldProps('responseTimeoutMs')}
+      />
+      <TextField
+        label="Retry cap (attempts)"
+        hint="1 to 5 attempts at a junction, counting the first."
+        inputMode="numeric"
+        {...form.getFieldProps('retryCap')}
+      />
+      <SaveErrorNotice error={form.error} />
+      <ButtonRow>
+        <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
+      </ButtonRow>
+    </Card>
+  );
+};
+
+export default ProtocolCard;

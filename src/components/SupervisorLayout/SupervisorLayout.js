@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import Inert from 'common/Inert/Inert';
+import ToastHost from 'common/Toast/ToastHost';
+import LockPanel from 'components/Lock/LockPanel';
+import {DialogProvider} from 'hooks/useDialog';
+import Rail from './Rail';
+import styles from './styles';
+import useInactivityLock from './useInactivityLock';
+
+/** Surrounds the supervisor screens with the rail, dialogs, toasts and the inactivity lock. */
+const SupervisorLayout = ({state, navigation, children}) => {
+  const {isLocked, lockScreens, unlockScreens, recordActivity} =
+    useInactivityLock();
+
+  // Returning false observes each touch without becoming its responder.
+  const observeTouch = () => {
+    recordActivity();
+    return false;
+  };
+
+  return (
+    <View
+      testID="supervisor-layout"
+      onStartShouldSetResponderCapture={observeTouch}
+      style={styles.container}>
+      <Inert isInert={isLocked}>
+        <DialogProvider>
+          <View style={styles.columns}>
+            <Rail
+              navigationState={state}
+              navigation={navigation}
+              onLock={lockScreens}
+            />
+            <SafeAreaView
+              edges={['top', 'right', 'bottom']}
+              style={styles.container}>
+              {children}
+            </SafeAreaView>
+          </View>
+          <ToastHost />
+        </DialogProvider>
+      </Inert>
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <LockPanel onUnlock={unlockScreens} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default SupervisorLayout;

@@ -1,0 +1,40 @@
+import {useRef, useState} from 'react';
+import {ValidationError} from 'utils/validation';
+
+/**
+ * Tracks an asynchronous action. runAction ignores calls while one is pending,
+ * so a double tap runs it once. A ValidationError is reported as fieldErrors and
+ * any other rejection as error.
+ */
+const useAction = action => {
+  const isPendingRef = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const [error, setError] = useState(null);
+
+  const runAction = async (...args) => {
+    if (isPendingRef.current) {
+      return;
+    }
+    isPendingRef.current = true;
+    setIsBusy(true);
+    setError(null);
+    try {
+      await action(...args);
+    } catch (actionError) {
+      setError(actionError);
+    } finally {
+      isPendingRef.current = false;
+      setIsBusy(false);
+    }
+  };
+
+  const isInvalid = error instanceof ValidationError;
+  return {
+    runAction,
+    isBusy,
+    error: isInvalid ? null : error,
+    fieldErrors: isInvalid ? error.fieldErrors : {},
+  };
+};
+
+export default useAction;
