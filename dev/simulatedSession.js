@@ -1,0 +1,70 @@
+import {createSeededRandom} from 'assessment/seededRandom';
+import {reduceSession} from 'assessment/sessionReducer';
+import {
+  getDeadline,
+  getJunction,
+  INITIAL_SESSION_STATE,
+} from 'assessment/sessionState';
+import {TURNS} from 'assessment/turns';
+import {formatTimestamp} from 'utils/timestamp';
+
+const TIMEOUT_PCT = 3;
+const GUESS_PCT = 25;
+
+const createDeadlineEvent = state => ({
+  type: 'deadlineReached',
+  deadline: getDeadline(state),
+});
+
+const drawPromptEvent = (state, {drawIndex}) => {
+  if (drawIndex(100) < TIMEOUT_PCT) {
+    return createDeadlineEvent(state);
+  }
+  const isGuess = drawIndex(100) < GUESS_PCT;
+  return {
+    type: 'turnChosen',
+    turn: isGuess
+      ? TURNS[drawIndex(TURNS.length)]
+      : getJunction(state).correctTurn,
+    timestamp: state.onsetTimestamp + 600 + drawIndex(900) + drawIndex(900),
+  };
+};
+
+/**
+ * Plays session through the real reducer as a simulated participant, and returns
+ * its final progress. The app goes to the background at interruptedJunctionIndex.
+ */
+export const simulateSession = ({session, clock, interruptedJunctionIndex}) => {
+  const seededRandom = createSeededRandom(session.seed + 1);
+  let state = reduceSession(INITIAL_SESSION_STATE, {
+    type: 'sessionSaved',
+    session,
+  });
+  state = reduceSession(state, {type: 'instructionsConfirmed'});
+
+  while (state.phase !== 'finished') {
+    state = reduceSession(state, {
+      type: 'phaseDrawn',
+      timestamp: 0,
+      shownAt: formatTimestamp(clock.getDate()),
+    });
+    if (
+      state.phase === 'prompt' &&
+      state.junctionIndex === interruptedJunctionIndex
+    ) {
+      return reduceSession(state, {
+        type: 'appStateChanged',
+        appState: 'background',
+      }).progress;
+    }
+    const event =
+      state.phase === 'prompt'
+        ? drawPromptEvent(state, seededRandom)
+        : createDeadlineEvent(state);
+    clock.advanceWallClock(
+      (event.timestamp ?? event.deadline) - state.onsetTimestamp,
+    );
+    state = reduceSession(state, event);
+  }
+  return state.progress;
+};
