@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import useAction from './useAction';
 
 /**
@@ -13,6 +13,13 @@ const useForm = (storedValues, saveValues) => {
     setSavedValues(values);
   });
 
+  // Focus scrolls the field into view, so its error is seen on a small screen.
+  const inputsByNameRef = useRef({});
+  useEffect(() => {
+    const [firstInvalidName] = Object.keys(fieldErrors);
+    inputsByNameRef.current[firstInvalidName]?.focus();
+  }, [fieldErrors]);
+
   return {
     submitForm: runAction,
     isBusy,
@@ -21,6 +28,9 @@ const useForm = (storedValues, saveValues) => {
       name => values[name] !== savedValues[name],
     ),
     getFieldProps: name => ({
+      ref: input => {
+        inputsByNameRef.current[name] = input;
+      },
       value: values[name],
       error: fieldErrors[name],
       onChangeText: text => setValues(current => ({...current, [name]: text})),

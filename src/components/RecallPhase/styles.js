@@ -32,6 +32,8 @@ export default StyleSheet.create({
   },
   reminderButton: {
     position: 'absolute',
+    bottom: 12,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: Metrics.smallGap,
