@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import {generateLandmarkIds} from 'assessment/route';
+import {selectSeed} from 'assessment/seed';
+import {createFakeRandom} from '../fakes/fakeRandom';
+
+const selectWith = (randomSeed, overrides) =>
+  selectSeed({
+    kind: 'evaluation',
+    junctionCount: 10,
+    usedSeeds: [],
+    random: createFakeRandom(randomSeed),
+    ...overrides,
+  });
+
+const toUsedSeeds = seeds => seeds.map(seed => ({seed, junctionCount: 10}));
+
+test('training and evaluation seeds come from disjoint ranges', () => {
+  fc.assert(
+    fc.property(fc.nat(), randomSeed => {
+      expect(selectWith(randomSeed, {kind: 'training'})).toBeLessThan(2 ** 30);
+      expect(selectWith(randomSeed)).toBeGreaterThanOrEqual(2 ** 30);
+    }),
+    {seed: 1},
+  );
+});
+
+test('a seed that the participant had long ago is redrawn', () => {
+  const firstSeed = selectWith(1, {usedSeeds: toUsedSeeds([1, 2])});
+
+  expect(selectWith(1, {usedSeeds: toUsedSeeds([firstSeed, 1, 2])})).not.toBe(
+    firstSeed,
+  );
+});
+
+test('a route shares no landmark with the previous two', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.nat(), (olderSeed, newerSeed) => {
+      const seed = selectWith(1, {
+        usedSeeds: toUsedSeeds([7, olderSeed, newerSeed]),
+      });
+      const recentIds = [olderSeed, newerSeed].flatMap(recentSeed =>
+        generateLandmarkIds(recentSeed, 10),
+      );
+      expect(
+        generateLandmarkIds(seed, 10).filter(id => recentIds.includes(id)),
+      ).toEqual([]);
+    }),
+    {seed: 1, numRuns: 30},
+  );
+});
+
+test('selection stops after 50,000 draws', () => {
+  const random = {getBytes: byteCount => new Uint8Array(byteCount)};
+
+  expect(() =>
+    selectWith(1, {random, usedSeeds: toUsedSeeds([2 ** 30])}),
+  ).toThrow('No eligible evaluation seed after 50000 draws');
+});
