@@ -1,38 +1,35 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {getLandmark} from 'assessment/landmarks';
-import {TURN_INSTRUCTIONS} from 'assessment/turns';
-import Icon from 'common/Icon/Icon';
-import {ParticipantText} from 'common/Text/Text';
-import Colors from 'theme/Colors';
+import {View} from 'react-native';
+import LandmarkSign from './LandmarkSign';
+import Layer from './Layer';
+import {ARROW_LAYERS_BY_TURN} from './layers';
+import RestingStreet from './RestingStreet';
+import styles from './styles';
+import useViewport from './useViewport';
 
-/** A junction at rest, filling its parent. landmarkId and turn are each drawn if given. */
-const JunctionScene = ({landmarkId, turn}) => (
-  <View style={styles.scene}>
-    {landmarkId && (
-      <>
-        <Icon name={getLandmark(landmarkId).iconKey} size={120} />
-        <ParticipantText isStrong testID="landmark-label">
-          {getLandmark(landmarkId).label}
-        </ParticipantText>
-      </>
-    )}
-    {turn && (
-      <ParticipantText isStrong testID="turn-label">
-        {TURN_INSTRUCTIONS[turn]}
-      </ParticipantText>
-    )}
-  </View>
-);
-
-const styles = StyleSheet.create({
-  scene: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-    backgroundColor: Colors.infoSurface,
-  },
-});
+/**
+ * A junction at rest, filling its parent. landmarkId adds the sign, and turn
+ * adds the road arrow and a label under the sign.
+ */
+const JunctionScene = ({landmarkId, turn}) => {
+  const {ref, viewport, onLayout} = useViewport();
+  return (
+    <View
+      ref={ref}
+      testID="junction-scene"
+      onLayout={onLayout}
+      style={styles.scene}>
+      {viewport && (
+        <View aria-hidden style={styles.picturePlane}>
+          <RestingStreet viewport={viewport} />
+          {turn && (
+            <Layer layer={ARROW_LAYERS_BY_TURN[turn]} viewport={viewport} />
+          )}
+        </View>
+      )}
+      {landmarkId && <LandmarkSign landmarkId={landmarkId} turn={turn} />}
+    </View>
+  );
+};
 
 export default memo(JunctionScene);
