@@ -35,9 +35,6 @@ const renderStudyPhase = () => {
     </SafeAreaInsetsContext>
   );
   render(createElement(1, null));
-  fireEvent(screen.getByTestId('study-scene'), 'layout', {
-    nativeEvent: {layout: {width: 1180, height: 820}},
-  });
   return {
     onRender,
     showJunction: (junctionIndex, onsetTimestamp) =>
@@ -89,6 +86,9 @@ test('one native animation covers the route, even if a timer is late', () => {
 
 test('React does not render between junction boundaries', () => {
   const {showJunction, onRender} = renderStudyPhase();
+  fireEvent(screen.getByTestId('study-scene'), 'layout', {
+    nativeEvent: {layout: {width: 1180, height: 820}},
+  });
   showJunction(1, 0);
   onRender.mockClear();
 

@@ -53,13 +53,12 @@ const MovingStreet = ({camera, viewport}) => {
   const {width, tileWidth} = viewport;
   const tileSpacing = tileWidth - TILE_OVERLAP;
   const translateX = Animated.multiply(
-    Animated.modulo(camera.heading, 1),
+    Animated.modulo(Animated.add(camera.heading, 1), 1),
     -tileSpacing,
   );
   return (
     <Animated.View
       aria-hidden
-      testID="moving-street"
       style={[
         styles.panorama,
         {

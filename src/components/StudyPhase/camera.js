@@ -6,6 +6,8 @@ import {
 } from 'common/JunctionScene/projection';
 import {createKeyframes} from './keyframes';
 
+// value must be at least min: the native drivers disagree on the sign of a
+// negative number's remainder.
 const wrapValue = (value, min, period) =>
   Animated.add(Animated.modulo(Animated.subtract(value, min), period), min);
 
@@ -22,7 +24,10 @@ export const createCamera = (progress, turns) => {
       outputRange: keyframes.map(getValue),
     });
   const offset = interpolateKeyframes(({distance}) => START_OFFSET + distance);
-  const heading = interpolateKeyframes(keyframe => keyframe.heading);
+  // Adding whole quarter turns keeps heading positive after any left turns.
+  const heading = interpolateKeyframes(
+    keyframe => keyframe.heading + turns.length,
+  );
   return {
     offset: wrapValue(offset, START_OFFSET, JUNCTION_SPACING),
     heading: wrapValue(heading, -0.5, 1),
