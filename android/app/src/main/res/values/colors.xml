@@ -1,0 +1,4 @@
+<resources>
+    <color name="navy">#021526</color>
+    <color name="accent">#F2522E</color>
+</resources>
