@@ -42,6 +42,33 @@ const NATIVE_DIALOG_IMPORTS = {
     'A native dialog is drawn above the lock screen and pauses a session on Android. Use common/Dialog.',
 };
 
+// React Native's configuration declares these globals, so no-undef accepts them.
+const NETWORK_GLOBALS = [
+  'fetch',
+  'FormData',
+  'Headers',
+  'WebSocket',
+  'XMLHttpRequest',
+].map(name => ({name, message: 'The app must not use the network.'}));
+const HOST_GLOBALS = [
+  '__dirname',
+  'alert',
+  'Blob',
+  'document',
+  'exports',
+  'File',
+  'FileReader',
+  'global',
+  'globalThis',
+  'module',
+  'navigator',
+  'process',
+  'window',
+].map(name => ({
+  name,
+  message: 'src/ must not use browser or Node globals. Add a service instead.',
+}));
+
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': [
     'error',
@@ -66,11 +93,21 @@ module.exports = {
     'import/namespace': 'error',
     'import/no-duplicates': 'error',
     // The resolver does not read the "exports" field, which these modules need.
-    'import/no-unresolved': ['error', {ignore: ['^uuid$', '/asset-registry$']}],
+    'import/no-unresolved': [
+      'error',
+      {ignore: ['^@exodus/bytes/', '^uuid$', '/asset-registry$']},
+    ],
     'no-console': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
   },
   overrides: [
+    {
+      files: ['index.js', 'src/**'],
+      rules: {
+        'import/no-nodejs-modules': 'error',
+        'no-restricted-globals': ['error', ...NETWORK_GLOBALS, ...HOST_GLOBALS],
+      },
+    },
     {
       files: ['src/**'],
       rules: restrictImports(

@@ -4,6 +4,7 @@ import appInfo from 'services/appInfo';
 import appState from 'services/appState';
 import backButton from 'services/backButton';
 import clock from 'services/clock';
+import documentPicker from 'services/documentPicker';
 import files from 'services/files';
 import orientation from 'services/orientation';
 import random from 'services/random';
@@ -19,6 +20,7 @@ const services = {
   appState,
   backButton,
   clock,
+  documentPicker,
   files,
   orientation,
   random,

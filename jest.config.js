@@ -1,12 +1,9 @@
 // A zone with daylight saving time, so that tests see non-zero UTC offsets.
 process.env.TZ = 'Europe/London';
 
-module.exports = {
+const baseProject = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.js'],
-  // The first render in a file includes transforming React Native.
-  testTimeout: 60000,
   fakeTimers: {
     enableGlobally: true,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
@@ -14,6 +11,26 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/helpers/setup.js'],
   transform: {'\\.svg$': '<rootDir>/test/helpers/svgTransform.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native[^/]*|@react-navigation|react-native[^/]*|lucide-static|standard-navigation|uuid)/)',
+    'node_modules/(?!(@exodus|@react-native[^/]*|@react-navigation|react-native[^/]*|lucide-static|standard-navigation|uuid)/)',
+  ],
+};
+
+module.exports = {
+  // The first render in a file includes transforming React Native.
+  testTimeout: 60000,
+  projects: [
+    {
+      ...baseProject,
+      displayName: 'app',
+      testMatch: ['**/*.test.js'],
+      // `npm run test:native` runs these after building the release bundles.
+      testPathIgnorePatterns: ['<rootDir>/test/native/'],
+    },
+    {
+      ...baseProject,
+      displayName: 'sqlite-adapter',
+      testMatch: ['**/test/store/*.test.js'],
+      setupFiles: ['<rootDir>/test/services/sqliteSetup.js'],
+    },
   ],
 };
