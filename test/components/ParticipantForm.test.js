@@ -101,3 +101,13 @@ describe('leaving with unsaved input', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('a code that Excel would alter is accepted after a suggestion', async () => {
+  await openNewParticipantForm();
+
+  typeText('Study code', '001');
+  expect(screen.getByText(/A form such as P-001 is safer/)).toBeOnTheScreen();
+  await pressButton('Save');
+
+  expect(screen.getByText('001')).toBeOnTheScreen();
+});

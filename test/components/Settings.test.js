@@ -26,10 +26,15 @@ test('Settings does not open with a wrong PIN', async () => {
   expect(queryButton('Export all data')).toBeNull();
 });
 
-test('Settings shows the disclaimer', async () => {
+test.each([
+  /for research use only/,
+  /TenTurns 1\.0\.0/,
+  /No data leaves this tablet unless you export it/,
+  /Poppins.*Noto Emoji.*Lucide/s,
+])('About shows %s', async expectedText => {
   await openSettings();
 
-  expect(screen.getByText(/for research use only/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each(['2.5', '2,5', ' 2.50 ', '2.5 s'])(

@@ -12,12 +12,16 @@ import {
 import {createFaultInjector} from './faultInjection';
 
 export const TEST_PIN = '4821';
+export const TEST_RECOVERY_CODE = '7K01-M2QX-9ZT4-HB6W-C3RD';
 
 // One iteration keeps the tests quick. The count is stored with the hash.
 const TEST_CREDENTIALS = {
   pinHash: deriveHash(TEST_PIN, 'salt', 1),
   pinSalt: 'salt',
   pinIterationCount: 1,
+  recoveryHash: deriveHash(TEST_RECOVERY_CODE.replaceAll('-', ''), 'salt', 1),
+  recoverySalt: 'salt',
+  recoveryIterationCount: 1,
 };
 
 /**
@@ -35,6 +39,7 @@ export const createDevice = async ({databaseBytes, randomSeed} = {}) => {
     appState: createFakeAppState(),
     backButton: createFakeBackButton(),
     clock: createFakeClock(),
+    documentPicker: {pickFile: jest.fn(async () => null)},
     files,
     orientation: {lockToLandscape: jest.fn()},
     random: createFakeRandom(randomSeed),

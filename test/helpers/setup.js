@@ -1,17 +1,16 @@
 import {format} from 'node:util';
 
 // React reports misuse, such as a missing key, only through console.error.
-let consoleErrorSpy;
+const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
 
 beforeEach(() => {
   jest.clearAllTimers();
-  consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
 });
 
 afterEach(() => {
-  const messages = consoleErrorSpy.mock.calls.map(args => format(...args));
-  consoleErrorSpy.mockRestore();
-  if (messages.length > 0) {
-    throw new Error(`Unexpected console.error: ${messages[0]}`);
+  const [firstCall] = consoleErrorSpy.mock.calls;
+  consoleErrorSpy.mockClear();
+  if (firstCall) {
+    throw new Error(`Unexpected console.error: ${format(...firstCall)}`);
   }
 });

@@ -57,6 +57,7 @@ describe('deleteParticipant', () => {
 
 test('eraseAllData empties every table', async () => {
   await device.repository.eraseAllData();
+  await device.repository.purgeDeletedContent();
 
   const tables = device.queryRows(
     "SELECT name FROM sqlite_master WHERE type = 'table'",

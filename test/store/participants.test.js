@@ -8,7 +8,7 @@ beforeEach(async () => {
 });
 
 const listCodes = async options =>
-  (await device.repository.listParticipants(options)).participants.map(
+  (await device.repository.listParticipants(options)).records.map(
     ({code}) => code,
   );
 
@@ -106,9 +106,9 @@ test('the list counts only completed sessions', async () => {
   await addSession(device, id);
   await device.repository.abortUnfinishedSessions();
 
-  const {participants} = await device.repository.listParticipants();
+  const {records} = await device.repository.listParticipants();
 
-  expect(participants).toMatchObject([
+  expect(records).toMatchObject([
     {completedTrainingCount: 1, evaluationCount: 1},
   ]);
 });

@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {CONNECTION_PRAGMAS} from 'store/database';
+import {
+  openParticipantDetail,
+  pressButton,
+  pressText,
+  queryButton,
+  renderApp,
+} from '../helpers/app';
+import {createConfiguredDevice, createDevice} from '../helpers/device';
+import {addParticipant} from '../helpers/records';
+
+const PAGE_SIZE = 4096;
+
+const READ_ONLY_SQL = [
+  'PRAGMA quick_check(1)',
+  ...CONNECTION_PRAGMAS,
+  'PRAGMA user_version',
+];
+
+describe.each([
+  [
+    'a damaged header',
+    database => database.export().fill(7, 0, 100),
+    'The study records cannot be read',
+  ],
+  [
+    'a damaged page',
+    database => database.export().fill(7, 2 * PAGE_SIZE, 3 * PAGE_SIZE),
+    'The study records cannot be read',
+  ],
+  [
+    'a newer schema',
+    database => database.run('PRAGMA user_version = 99').export(),
+    'These records need a newer TenTurns',
+  ],
+])('a database with %s', (_, createBytes, expectedTitle) => {
+  let launchSql;
+
+  beforeEach(async () => {
+    const originalDevice = await createConfiguredDevice();
+    await addParticipant(originalDevice, {trainingCount: 1});
+    const device = await createDevice({
+      databaseBytes: createBytes(originalDevice.database),
+    });
+    launchSql = await device.faults.recordStatements(() => renderApp(device));
+  });
+
+  test('gets a screen that says so', () => {
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('is never written to', () => {
+    expect(READ_ONLY_SQL).toEqual(expect.arrayContaining(launchSql));
+  });
+});
+
+test('a render error gets a recovery screen that leads to the lock', async () => {
+  const device = await openParticipantDetail({evaluationCount: 1});
+  device.database.run("UPDATE junctions SET landmark_id = 'unknown'");
+
+  await pressText('100.0 %');
+  // React logs the error that the boundary caught.
+  jest.spyOn(console, 'error').mockClear();
+  await pressButton('Restart');
+
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+  expect(queryButton('Participants')).toBeNull();
+});
