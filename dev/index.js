@@ -12,6 +12,7 @@ import {
   createBackButton,
   createShare,
   createViewCapture,
+  documentPicker,
   orientation,
 } from './standIns/browserServices';
 import {createMemoryFiles} from './standIns/memoryFiles';
@@ -32,6 +33,7 @@ const services = {
   appState,
   backButton: createBackButton(),
   clock,
+  documentPicker,
   files,
   orientation,
   random,

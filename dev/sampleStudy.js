@@ -1,108 +1,53 @@
-import {addDays} from 'date-fns/addDays';
-import {addMilliseconds} from 'date-fns/addMilliseconds';
-import {set} from 'date-fns/set';
-import {createPinCredentials} from 'auth/pin';
-import {createRepository} from 'store/repository';
-import {createUuid} from 'utils/uuid';
-import {simulateSession} from './simulatedSession';
+import {DEFAULT_PROTOCOL} from 'assessment/protocol';
+import {createStudyBuilder} from './studyBuilder';
 
-export const SAMPLE_PIN = '2468';
+/** Fills the empty database behind options.connection with every kind of record. */
+export const createSampleStudy = async options => {
+  const builder = await createStudyBuilder({...options, visitCount: 4});
+  const {repository, enrolParticipant, addEvaluation, startNextVisit} = builder;
 
-const DAYS_BETWEEN_VISITS = 90;
-
-const SAMPLE_PARTICIPANTS = [
-  {
-    code: 'P-001',
-    studyLabel: 'Site A',
-    trainingCount: 5,
-    evaluationCount: 5,
-    interruptedEvaluationNumber: 2,
-  },
-  {
+  const firstId = await enrolParticipant({code: 'P-001', studyLabel: 'Site A'});
+  const secondId = await enrolParticipant({
     code: 'P-002',
     studyLabel: 'Site A',
-    note: 'Wears reading glasses. Prefers morning visits.',
-    trainingCount: 5,
-    evaluationCount: 3,
-  },
-  {code: 'P-003', studyLabel: 'Site A', trainingCount: 5, evaluationCount: 2},
-  {code: 'P-004', studyLabel: 'Site B', trainingCount: 5, evaluationCount: 1},
-  {code: 'P-005', studyLabel: 'Site B', trainingCount: 5, evaluationCount: 0},
-  {code: 'P-006', studyLabel: 'Site B', trainingCount: 3, evaluationCount: 0},
-  {code: 'P-007', trainingCount: 0, evaluationCount: 0},
-];
-
-/** Fills the empty database behind connection with a generated study. */
-export const createSampleStudy = async ({
-  connection,
-  random,
-  appInfo,
-  participants = SAMPLE_PARTICIPANTS,
-}) => {
-  const firstVisitDate = set(addDays(new Date(), -5 * DAYS_BETWEEN_VISITS), {
-    hours: 10,
-    minutes: 0,
+    note: 'Wears reading glasses — prefers morning visits.',
   });
-  let date = firstVisitDate;
-  const clock = {
-    getDate: () => date,
-    advanceWallClock: durationMs => {
-      date = addMilliseconds(date, durationMs);
-    },
-  };
-  const repository = createRepository({
-    openConnection: async () => connection,
-    clock,
-    random,
-    appInfo,
+  const withdrawnId = await enrolParticipant({
+    code: 'P-003',
+    studyLabel: 'Site A',
   });
+  const deletedId = await enrolParticipant({code: 'P-004'}, 1);
+  await enrolParticipant({code: 'P-005', studyLabel: 'Site B'});
+  await enrolParticipant({code: 'P-006', studyLabel: 'Site B'}, 3);
+  await enrolParticipant({code: 'P-007'}, 0);
+  await repository.deleteParticipant(deletedId);
 
-  const addSession = async (plan, interruptedJunctionIndex) => {
-    const session = await repository.saveSession({
-      id: createUuid(random),
-      ...plan,
-    });
-    await repository.saveProgress(
-      simulateSession({session, clock, interruptedJunctionIndex}),
-    );
-  };
-
-  await repository.open();
-  await repository.createSettings(createPinCredentials(SAMPLE_PIN, random));
-
-  const enrolled = participants.map(participant => ({
-    ...participant,
-    id: createUuid(random),
-  }));
-  for (const participant of enrolled) {
-    await repository.createParticipant(participant);
-    for (
-      let trainingIndex = 1;
-      trainingIndex <= participant.trainingCount;
-      trainingIndex++
-    ) {
-      await addSession({
-        participantId: participant.id,
-        kind: 'training',
-        trainingIndex,
-      });
-    }
-  }
-
-  const visitCount = Math.max(
-    ...enrolled.map(participant => participant.evaluationCount),
-  );
-  for (let visitNumber = 1; visitNumber <= visitCount; visitNumber++) {
-    date = addDays(firstVisitDate, 1 + (visitNumber - 1) * DAYS_BETWEEN_VISITS);
-    for (const participant of enrolled.filter(
-      ({evaluationCount}) => evaluationCount >= visitNumber,
-    )) {
-      const isInterrupted =
-        participant.interruptedEvaluationNumber === visitNumber;
-      await addSession(
-        {participantId: participant.id, kind: 'evaluation'},
-        isInterrupted ? 4 : null,
+  const addVisit = async (visitLabel, participantIds) => {
+    for (const participantId of participantIds) {
+      await repository.saveVisitLabel(
+        await addEvaluation(participantId),
+        visitLabel,
       );
     }
-  }
+    startNextVisit();
+  };
+
+  await addVisit('Baseline', [firstId, secondId, withdrawnId]);
+
+  await addEvaluation(firstId, {interruptedJunctionIndex: 4});
+  await repository.deleteSession(await addEvaluation(withdrawnId));
+  await repository.saveWithdrawal(withdrawnId, true);
+  await addVisit('Month 3', [firstId, secondId]);
+
+  await repository.saveInvalidReason(
+    await addEvaluation(secondId),
+    'distraction',
+  );
+  await addVisit('Month 6', [firstId, secondId]);
+
+  await repository.saveSettings({
+    ...DEFAULT_PROTOCOL,
+    responseTimeoutMs: 12000,
+  });
+  await addVisit('Month 9', [firstId]);
 };

@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import ErrorBoundary from 'components/ErrorBoundary/ErrorBoundary';
 import Launch from 'components/Launch/Launch';
 import QueryProvider from 'hooks/QueryProvider';
 import {ServicesProvider} from 'hooks/useServices';
@@ -21,9 +22,11 @@ const App = ({services, safeAreaMetrics = initialWindowMetrics}) => {
       <KeyboardAvoidingView behavior="padding" style={styles.root}>
         <ServicesProvider services={services}>
           <QueryProvider>
-            <Launch>
-              <AppNavigator />
-            </Launch>
+            <ErrorBoundary>
+              <Launch>
+                <AppNavigator />
+              </Launch>
+            </ErrorBoundary>
           </QueryProvider>
         </ServicesProvider>
       </KeyboardAvoidingView>

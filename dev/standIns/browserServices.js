@@ -45,3 +45,17 @@ export const createViewCapture = files => ({
     files.chunksByPath.set(path, [await toBlob(view)]);
   },
 });
+
+export const documentPicker = {
+  pickFile: () =>
+    new Promise(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.addEventListener('cancel', () => resolve(null));
+      input.addEventListener('change', () => {
+        const [file] = input.files;
+        resolve({byteCount: file.size, readText: () => file.text()});
+      });
+      input.click();
+    }),
+};

@@ -7,7 +7,8 @@ import {createSqlJsConnection} from './sqlJsConnection';
 
 /**
  * Opens the sql.js database stored in IndexedDB under storageKey, and stores it
- * again on every commit. populateDatabase(connection) fills a new database.
+ * again on every commit and checkpoint.
+ * populateDatabase(connection) fills a new database.
  */
 export const openPersistentConnection = async (
   storageKey,
@@ -32,7 +33,7 @@ export const openPersistentConnection = async (
   return {
     execute: async (sql, parameters) => {
       const rows = await connection.execute(sql, parameters);
-      if (sql === 'COMMIT') {
+      if (sql === 'COMMIT' || sql.startsWith('PRAGMA wal_checkpoint')) {
         await persistDatabase();
       }
       return rows;

@@ -4,6 +4,8 @@ import {TURNS} from './turns';
 
 export const ROUTE_VERSION = 1;
 
+export const JUNCTION_COUNTS = [4, 6, 10];
+
 const MAX_RUN_LENGTH = 3;
 
 // Two of each turn cannot fit in 4 junctions, and in 6 they would determine the
@@ -59,7 +61,7 @@ export const generateRoute = (seed, junctionCount) => {
   if (!Number.isInteger(seed)) {
     throw new RangeError(`seed must be an integer, received ${seed}`);
   }
-  if (!MIN_TURN_COUNT_BY_JUNCTION_COUNT[junctionCount]) {
+  if (!JUNCTION_COUNTS.includes(junctionCount)) {
     throw new RangeError(
       `junctionCount must be 4, 6 or 10, received ${junctionCount}`,
     );
@@ -73,3 +75,12 @@ export const generateRoute = (seed, junctionCount) => {
     correctTurn: turns[offset],
   }));
 };
+
+/** Returns true if a session's stored junctions are the route that its seed generates. */
+export const matchesSeed = ({seed, junctionCount, junctions}) =>
+  junctions.length === junctionCount &&
+  generateRoute(seed, junctionCount).every(
+    ({landmarkId, correctTurn}, offset) =>
+      junctions[offset].landmarkId === landmarkId &&
+      junctions[offset].correctTurn === correctTurn,
+  );

@@ -140,6 +140,9 @@ const updatePauseCauses = (state, changes) => {
     : pausedState;
 };
 
+const retrySave = state =>
+  state.saveStatus === 'failed' ? {...state, saveStatus: 'retrying'} : state;
+
 /** The session state machine. An event that does not apply returns state unchanged. */
 export const reduceSession = (state, event) => {
   switch (event.type) {
@@ -177,15 +180,16 @@ export const reduceSession = (state, event) => {
     case 'exitDialogClosed':
       return updatePauseCauses(state, {isExitDialogOpen: false});
     case 'exitConfirmed':
-      return {...abortSession(state, 'supervisor_exit'), isExitConfirmed: true};
+      return {
+        ...retrySave(abortSession(state, 'supervisor_exit')),
+        isExitConfirmed: true,
+      };
     case 'saveSucceeded':
       return {...state, savedProgress: event.progress, saveStatus: 'ok'};
     case 'saveFailed':
       return updatePauseCauses(state, {saveStatus: 'failed'});
     case 'saveRetried':
-      return state.saveStatus === 'failed'
-        ? {...state, saveStatus: 'retrying'}
-        : state;
+      return retrySave(state);
     default:
       throw new Error(`Unknown session event.type ${event.type}`);
   }

@@ -5,6 +5,7 @@ import Check from 'lucide-static/icons/check.svg';
 import ChevronLeft from 'lucide-static/icons/chevron-left.svg';
 import ChevronRight from 'lucide-static/icons/chevron-right.svg';
 import Flag from 'lucide-static/icons/flag.svg';
+import History from 'lucide-static/icons/scroll-text.svg';
 import Hourglass from 'lucide-static/icons/hourglass.svg';
 import Info from 'lucide-static/icons/info.svg';
 import Lightbulb from 'lucide-static/icons/lightbulb.svg';
@@ -33,6 +34,7 @@ export default {
   chevron_right: ChevronRight,
   cross: Cross,
   flag: Flag,
+  history: History,
   hourglass: Hourglass,
   info: Info,
   lightbulb: Lightbulb,

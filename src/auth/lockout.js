@@ -15,20 +15,24 @@ export const createLockout = ({repository, clock}) => {
   const getRemainingMs = () => Math.max(0, endTimestamp - clock.getTimestamp());
 
   // A failed write must not block unlocking: the supervisor may need to free storage.
-  const saveCounter = () => {
+  const saveCounter = (writeCounter = repository.saveAttemptCounter) => {
     const remainingMs = getRemainingMs();
     const lockoutEndsAt =
       remainingMs > 0
         ? formatTimestamp(addMilliseconds(clock.getDate(), remainingMs))
         : null;
     return Promise.allSettled([
-      repository.saveAttemptCounter({failedAttemptCount, lockoutEndsAt}),
+      writeCounter({failedAttemptCount, lockoutEndsAt}),
     ]);
   };
 
   const loadCounter = async settings => {
-    failedAttemptCount = settings.failedAttemptCount;
-    if (settings.lockoutEndsAt) {
+    // Memory is ahead of the database if the root remounts after failed writes.
+    failedAttemptCount = Math.max(
+      failedAttemptCount,
+      settings.failedAttemptCount,
+    );
+    if (settings.lockoutEndsAt && getRemainingMs() === 0) {
       // The stored end is more than LOCKOUT_MS away if the wall clock was set back.
       const storedRemainingMs =
         new Date(settings.lockoutEndsAt) - clock.getDate();
@@ -58,6 +62,8 @@ export const createLockout = ({repository, clock}) => {
       failedAttemptCount = 0;
       endTimestamp = 0;
       await saveCounter();
+    } else if (getRemainingMs() > 0) {
+      await saveCounter(repository.saveLockout);
     }
     return isCorrect;
   };

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {toCamelCase} from 'utils/names';
 
 const NEWLINE = '\r\n';
 
@@ -15,11 +16,12 @@ const toCell = value => (typeof value === 'boolean' ? Number(value) : value);
 export const formatCsvHeader = columns =>
   Papa.BYTE_ORDER_MARK + formatLines([columns.map(column => column.name)]);
 
-export const formatCsvRows = (columns, records) =>
-  records.length === 0
-    ? ''
-    : formatLines(
-        records.map(record =>
-          columns.map(column => toCell(record[column.field])),
-        ),
-      );
+export const formatCsvRows = (columns, records) => {
+  const fields = columns.map(
+    column => column.field ?? toCamelCase(column.name),
+  );
+  const rows = records.map(record =>
+    fields.map(field => toCell(record[field])),
+  );
+  return rows.length === 0 ? '' : formatLines(rows);
+};

@@ -3,6 +3,9 @@ import {createUuid} from 'utils/uuid';
 
 const getExportRoot = files => `${files.cacheDirectory}/exports`;
 
+/** A picked file is copied here, so that purgeExports also removes a copy left by a crash. */
+export const getImportDirectory = files => `${getExportRoot(files)}/import`;
+
 /**
  * Removes every exported file. A receiving app may read a file long after the
  * share sheet closes, so this runs only at launch and after a deletion.
@@ -11,9 +14,8 @@ export const purgeExports = files =>
   files.removeDirectory(getExportRoot(files));
 
 /**
- * Calls writeFiles(getPath) with a new directory, and removes that directory if
- * it rejects. getPath(suffix) returns a path whose file name contains subject
- * and is unique to this export.
+ * Calls writeFiles({directory, filePrefix}) with a new directory, and removes that
+ * directory if it rejects. filePrefix contains subject and is unique to this export.
  */
 export const writeExport = async (
   {files, clock, random},
@@ -24,9 +26,10 @@ export const writeExport = async (
   const exportDirectory = `${getExportRoot(files)}/${exportId}`;
   try {
     await files.createDirectory(exportDirectory);
-    return await writeFiles(
-      suffix => `${exportDirectory}/tenturns_${subject}_${exportId}_${suffix}`,
-    );
+    return await writeFiles({
+      directory: exportDirectory,
+      filePrefix: `tenturns_${subject}_${exportId}`,
+    });
   } catch (error) {
     await files.removeDirectory(exportDirectory);
     throw error;

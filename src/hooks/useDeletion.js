@@ -9,7 +9,8 @@ const useDeletion = () => {
     // Purging first also frees storage for the transaction.
     await purgeExports(files);
     await deleteRecords();
-    await repository.purgeDeletedContent();
+    // The deletion is committed. If storage is too full to purge, the next launch does it.
+    await Promise.allSettled([repository.purgeDeletedContent()]);
   };
 
   return {

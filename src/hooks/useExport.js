@@ -1,31 +1,30 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {useIsInert} from 'common/Inert/Inert';
 import useAction from './useAction';
 import useServices from './useServices';
 
-/**
- * Runs writeFiles(services, onProgress), which resolves to file paths, and opens
- * the share sheet with them.
- */
+/** Runs writeFiles(services), which resolves to file paths, and shares those files. */
 const useExport = writeFiles => {
   const services = useServices();
-  const [progress, setProgress] = useState(0);
+  const isInert = useIsInert();
+  const [pathsToShare, setPathsToShare] = useState(null);
   const [shareError, setShareError] = useState(null);
 
   const {runAction, isBusy, error} = useAction(async () => {
-    setProgress(0);
     setShareError(null);
-    const paths = await writeFiles(services, setProgress);
-    // Not awaited: on Android the promise may never settle.
-    services.share.shareFiles(paths).catch(setShareError);
+    setPathsToShare(await writeFiles(services));
   });
 
-  return {
-    startExport: runAction,
-    isBusy,
-    progress,
-    writeError: error,
-    shareError,
-  };
+  // The share sheet waits while the screen is covered, or it would open above the
+  // lock screen. It is not part of the busy state: on Android it may never settle.
+  useEffect(() => {
+    if (pathsToShare && !isInert) {
+      setPathsToShare(null);
+      services.share.shareFiles(pathsToShare).catch(setShareError);
+    }
+  }, [pathsToShare, isInert, services]);
+
+  return {startExport: runAction, isBusy, writeError: error, shareError};
 };
 
 export default useExport;

@@ -2,16 +2,15 @@ import {useEffect, useRef, useState} from 'react';
 import useAction from './useAction';
 
 /**
- * Holds the text of a form, starting from storedValues. submitForm calls
- * saveValues(values). The text is kept if it rejects.
+ * Holds the edits to storedValues, which is text by field name. submitForm calls
+ * saveValues(values), and keeps the edits if that rejects.
  */
 const useForm = (storedValues, saveValues) => {
-  const [values, setValues] = useState(storedValues);
-  const [savedValues, setSavedValues] = useState(storedValues);
-  const {runAction, isBusy, error, fieldErrors} = useAction(async () => {
-    await saveValues(values);
-    setSavedValues(values);
-  });
+  const [edits, setEdits] = useState({});
+  const values = {...storedValues, ...edits};
+  const {runAction, isBusy, error, fieldErrors} = useAction(() =>
+    saveValues(values),
+  );
 
   // Focus scrolls the field into view, so its error is seen on a small screen.
   const inputsByNameRef = useRef({});
@@ -21,11 +20,13 @@ const useForm = (storedValues, saveValues) => {
   }, [fieldErrors]);
 
   return {
+    values,
     submitForm: runAction,
+    clearEdits: () => setEdits({}),
     isBusy,
     error,
-    hasChanges: Object.keys(values).some(
-      name => values[name] !== savedValues[name],
+    hasChanges: Object.keys(edits).some(
+      name => edits[name] !== storedValues[name],
     ),
     getFieldProps: name => ({
       ref: input => {
@@ -33,7 +34,7 @@ const useForm = (storedValues, saveValues) => {
       },
       value: values[name],
       error: fieldErrors[name],
-      onChangeText: text => setValues(current => ({...current, [name]: text})),
+      onChangeText: text => setEdits(current => ({...current, [name]: text})),
     }),
   };
 };

@@ -6,3 +6,4 @@ export const SCREEN_PARTICIPANT_FORM = 'ParticipantForm';
 export const SCREEN_PARTICIPANT_DETAIL = 'ParticipantDetail';
 export const SCREEN_RESULT_DETAIL = 'ResultDetail';
 export const SCREEN_SETTINGS = 'Settings';
+export const SCREEN_AUDIT_LOG = 'AuditLog';

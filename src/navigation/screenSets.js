@@ -1,3 +1,4 @@
+import AuditLog from 'components/AuditLog/AuditLog';
 import Disclaimer from 'components/Disclaimer/Disclaimer';
 import Lock from 'components/Lock/Lock';
 import ParticipantDetail from 'components/ParticipantDetail/ParticipantDetail';
@@ -7,6 +8,7 @@ import ResultDetail from 'components/ResultDetail/ResultDetail';
 import Session from 'components/Session/Session';
 import Settings from 'components/Settings/Settings';
 import {
+  SCREEN_AUDIT_LOG,
   SCREEN_DISCLAIMER,
   SCREEN_LOCK,
   SCREEN_PARTICIPANT_DETAIL,
@@ -28,5 +30,6 @@ export const SCREENS_BY_ACCESS_MODE = {
     [SCREEN_PARTICIPANT_DETAIL]: ParticipantDetail,
     [SCREEN_RESULT_DETAIL]: ResultDetail,
     [SCREEN_SETTINGS]: Settings,
+    [SCREEN_AUDIT_LOG]: AuditLog,
   },
 };

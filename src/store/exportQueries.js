@@ -1,80 +1,65 @@
-import {selectRecord, selectRecords} from './records';
+import {countRows, findPage} from './paging';
+import {selectRecords} from './records';
 import {SCORE_COLUMNS} from './sessionQueries';
 
-const PAGE_SIZE = 250;
-
-const SESSION_KEY_COLUMNS = `participant_id, code, study_label, sessions.id AS session_id,
-  kind, training_index, evaluation_number, status, seed`;
+const IS_WITHDRAWN = 'withdrawn_at IS NOT NULL AS is_withdrawn';
 
 // CROSS JOIN fixes SQLite's join order, so that a page reads only its own rows.
-const JOIN_PARTICIPANTS =
-  'CROSS JOIN participants ON participants.id = sessions.participant_id';
+const FROM_SESSIONS = `FROM sessions
+  CROSS JOIN participants ON participants.id = sessions.participant_id`;
 
+// Each pageSize counts rows of tableName, and gives about 64 KB of CSV.
 const QUERIES_BY_RESOURCE = {
-  participants: {
-    tableName: 'participants',
-    columns: 'id AS participant_id, code, study_label, note, created_at',
-    joins: '',
-    condition: 'deleted_at IS NULL',
+  responses: {
+    tableName: 'sessions',
+    pageSize: 20,
+    sql: `SELECT responses.*, participant_id, code, study_label, kind, training_index,
+        evaluation_number, status, seed, landmark_id, correct_turn
+      ${FROM_SESSIONS}
+      CROSS JOIN responses ON responses.session_id = sessions.id
+      CROSS JOIN junctions ON junctions.session_id = sessions.id
+        AND junctions.junction_index = responses.junction_index
+      WHERE sessions.sequence BETWEEN ? AND ?
+      ORDER BY sessions.sequence, responses.sequence`,
   },
   summary: {
     tableName: 'sessions',
-    columns: `${SESSION_KEY_COLUMNS}, ${SCORE_COLUMNS}, started_at, ended_at, abort_reason,
-      is_gate_overridden, junction_count, pause_count, study_ms_per_junction,
-      response_timeout_ms, retry_cap, route_version, app_version, platform, os_version,
-      installation_id`,
-    joins: `${JOIN_PARTICIPANTS} LEFT JOIN scores ON scores.session_id = sessions.id`,
-    sessionIdColumn: 'sessions.id',
+    pageSize: 200,
+    sql: `SELECT sessions.*, sessions.id AS session_id, code, study_label,
+        ${SCORE_COLUMNS}, ${IS_WITHDRAWN}, invalid_reason IS NOT NULL AS is_invalid
+      ${FROM_SESSIONS}
+      LEFT JOIN scores ON scores.session_id = sessions.id
+      WHERE sessions.sequence BETWEEN ? AND ? ORDER BY sessions.sequence`,
   },
-  responses: {
-    tableName: 'responses',
-    columns: `${SESSION_KEY_COLUMNS}, responses.id AS response_id,
-      responses.junction_index AS junction_index, landmark_id, correct_turn, attempt,
-      chosen, correct, latency_ms, shown_at, is_reminder_shown`,
-    joins: `CROSS JOIN sessions ON sessions.id = responses.session_id ${JOIN_PARTICIPANTS}
-      CROSS JOIN junctions ON junctions.session_id = responses.session_id
-        AND junctions.junction_index = responses.junction_index`,
-    sessionIdColumn: 'responses.session_id',
+  participants: {
+    tableName: 'participants',
+    pageSize: 50,
+    sql: `SELECT *, id AS participant_id, ${IS_WITHDRAWN} FROM participants
+      WHERE sequence BETWEEN ? AND ? AND deleted_at IS NULL ORDER BY sequence`,
+  },
+  audit_log: {
+    tableName: 'audit_entries',
+    pageSize: 300,
+    sql: 'SELECT * FROM audit_entries WHERE sequence BETWEEN ? AND ? ORDER BY sequence',
   },
 };
 
-const createFilter = (query, sessionId) =>
-  sessionId
-    ? {condition: `${query.sessionIdColumn} = ?`, parameters: [sessionId]}
-    : {condition: query.condition ?? '1', parameters: []};
+/** Resolves to the sum of rowCount over the pages of resourceName. */
+export const countExportRows = (connection, resourceName) =>
+  countRows(connection, QUERIES_BY_RESOURCE[resourceName].tableName);
 
-/** Counts the records of resourceName, for one session if sessionId is given. */
-export const countExportRecords = async (
-  connection,
-  resourceName,
-  {sessionId},
-) => {
-  const query = QUERIES_BY_RESOURCE[resourceName];
-  const {condition, parameters} = createFilter(query, sessionId);
-  const {recordCount} = await selectRecord(
-    connection,
-    `SELECT COUNT(*) AS record_count FROM ${query.tableName} WHERE ${condition}`,
-    parameters,
-  );
-  return recordCount;
-};
-
-/** Reads one page in insertion order. nextCursor is the cursor of the next page, or null. */
+/** Reads one page of resourceName in insertion order, for one session if sessionId is given. */
 export const readExportPage = async (
   connection,
   resourceName,
   {sessionId, cursor},
 ) => {
-  const query = QUERIES_BY_RESOURCE[resourceName];
-  const {condition, parameters} = createFilter(query, sessionId);
-  const sequenceColumn = `${query.tableName}.sequence`;
-  const records = await selectRecords(
-    connection,
-    `SELECT ${sequenceColumn} AS sequence, ${query.columns}
-     FROM ${query.tableName} ${query.joins}
-     WHERE ${condition} AND ${sequenceColumn} > ?
-     ORDER BY ${sequenceColumn} LIMIT ${PAGE_SIZE}`,
-    [...parameters, cursor],
-  );
-  return {records, nextCursor: records[PAGE_SIZE - 1]?.sequence ?? null};
+  const {tableName, pageSize, sql} = QUERIES_BY_RESOURCE[resourceName];
+  const {range, ...page} = await findPage(connection, {
+    tableName,
+    pageSize,
+    id: sessionId,
+    cursor,
+  });
+  return {...page, records: await selectRecords(connection, sql, range)};
 };

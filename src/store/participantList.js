@@ -22,10 +22,10 @@ const createSearchPattern = searchText =>
  */
 export const listParticipants = async (
   connection,
-  {searchText = '', cursor = ''} = {},
+  {searchText = '', cursor = null} = {},
 ) => {
   const searchPattern = createSearchPattern(searchText);
-  const participants = await selectRecords(
+  const records = await selectRecords(
     connection,
     `SELECT id, code, study_label, withdrawn_at,
        (SELECT COUNT(DISTINCT training_index) FROM sessions
@@ -37,7 +37,7 @@ export const listParticipants = async (
      FROM participants
      WHERE code > ? AND (code GLOB ? OR study_label GLOB ?)
      ORDER BY code LIMIT ${PAGE_SIZE}`,
-    [cursor, searchPattern, searchPattern],
+    [cursor ?? '', searchPattern, searchPattern],
   );
-  return {participants, nextCursor: participants[PAGE_SIZE - 1]?.code ?? null};
+  return {records, nextCursor: records[PAGE_SIZE - 1]?.code ?? null};
 };

@@ -1,13 +1,10 @@
 // Maps between camelCase records and snake_case rows. Table and field names are
 // interpolated into SQL, so they must come from code. Values are always bound.
 
+import {splitIntoBatches} from 'utils/batches';
+import {toCamelCase, toSnakeCase} from 'utils/names';
+
 const MAX_PARAMETER_COUNT = 999;
-
-const toColumnName = fieldName =>
-  fieldName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-
-const toFieldName = columnName =>
-  columnName.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 const isBooleanColumn = columnName =>
   columnName.startsWith('is_') || columnName === 'correct';
@@ -19,7 +16,7 @@ export const selectRecords = async (connection, sql, parameters) => {
   const rows = await connection.execute(sql, parameters);
   const columns = Object.keys(rows[0] ?? {}).map(name => ({
     name,
-    fieldName: toFieldName(name),
+    fieldName: toCamelCase(name),
     isBoolean: isBooleanColumn(name),
   }));
   return rows.map(row => {
@@ -43,12 +40,11 @@ export const insertRecords = async (transaction, tableName, records) => {
     return;
   }
   const fieldNames = Object.keys(records[0]);
-  const columnList = fieldNames.map(toColumnName).join(', ');
+  const columnList = fieldNames.map(toSnakeCase).join(', ');
   const placeholders = `(${fieldNames.map(() => '?').join(', ')})`;
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / fieldNames.length);
 
-  for (let offset = 0; offset < records.length; offset += batchSize) {
-    const batch = records.slice(offset, offset + batchSize);
+  for (const batch of splitIntoBatches(records, batchSize)) {
     await transaction.execute(
       `INSERT INTO ${tableName} (${columnList}) VALUES ${batch.map(() => placeholders).join(', ')}`,
       batch.flatMap(record =>
@@ -63,7 +59,7 @@ export const insertRecord = (transaction, tableName, record) =>
 
 export const updateRecord = async (transaction, tableName, id, changes) => {
   const assignments = Object.keys(changes).map(
-    name => `${toColumnName(name)} = ?`,
+    name => `${toSnakeCase(name)} = ?`,
   );
   await transaction.execute(
     `UPDATE ${tableName} SET ${assignments.join(', ')} WHERE id = ?`,

@@ -1,9 +1,14 @@
 import {formatTimestamp} from 'utils/timestamp';
+import {listAuditEntries} from './auditLog';
+import * as backupRecords from './backupRecords';
 import {createDatabase} from './database';
 import * as deletion from './deletion';
 import * as exportQueries from './exportQueries';
 import {listParticipants} from './participantList';
 import * as participants from './participants';
+import {createProgressOutbox} from './progressOutbox';
+import * as restore from './restore';
+import * as sessionMarks from './sessionMarks';
 import * as sessionProgress from './sessionProgress';
 import * as sessionQueries from './sessionQueries';
 import {saveSession} from './sessionStart';
@@ -51,11 +56,13 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     saveSettings: bindTransaction(settings.saveSettings),
     saveCredentials: bindTransaction(settings.saveCredentials),
     saveAttemptCounter: bindTransaction(settings.saveAttemptCounter),
+    saveLockout: bindTransaction(settings.saveLockout),
 
     listParticipants: bindConnection(listParticipants),
     getParticipantDetail: bindConnection(sessionQueries.getParticipantDetail),
     createParticipant: bindTransaction(participants.createParticipant),
     updateParticipant: bindTransaction(participants.updateParticipant),
+    saveWithdrawal: bindTransaction(participants.saveWithdrawal),
 
     getSessionDetail: bindConnection(sessionQueries.getSessionDetail),
     listUnfinishedSessions: bindConnection(
@@ -64,13 +71,20 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     saveSession: bindTransaction(saveSession),
     appendResponse: bindTransaction(sessionProgress.appendResponse),
     saveScore: bindTransaction(sessionProgress.saveScore),
-    saveProgress: bindTransaction(sessionProgress.saveProgress),
+    ...createProgressOutbox(bindTransaction(sessionProgress.saveProgress)),
+    saveInvalidReason: bindTransaction(sessionMarks.saveInvalidReason),
+    saveVisitLabel: bindTransaction(sessionMarks.saveVisitLabel),
     abortUnfinishedSessions: bindTransaction(
       sessionProgress.abortUnfinishedSessions,
     ),
 
-    countExportRecords: bindConnection(exportQueries.countExportRecords),
+    listAuditEntries: bindConnection(listAuditEntries),
+    countExportRows: bindConnection(exportQueries.countExportRows),
     readExportPage: bindConnection(exportQueries.readExportPage),
+    countBackupRecords: bindConnection(backupRecords.countBackupRecords),
+    readBackupPage: bindConnection(backupRecords.readBackupPage),
+    checkRestoreAllowed: bindConnection(restore.checkRestoreAllowed),
+    restoreBackup: bindTransaction(restore.restoreBackup),
 
     deleteSession: bindTransaction(deletion.deleteSession),
     deleteParticipant: bindTransaction(deletion.deleteParticipant),

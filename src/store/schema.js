@@ -9,6 +9,9 @@ const VERSION_1 = [
     pin_hash TEXT NOT NULL,
     pin_salt TEXT NOT NULL,
     pin_iteration_count INTEGER NOT NULL,
+    recovery_hash TEXT NOT NULL,
+    recovery_salt TEXT NOT NULL,
+    recovery_iteration_count INTEGER NOT NULL,
     failed_attempt_count INTEGER NOT NULL DEFAULT 0,
     lockout_ends_at TEXT,
     study_ms_per_junction INTEGER NOT NULL,
@@ -92,6 +95,25 @@ const VERSION_1 = [
     cumulative_errors INTEGER NOT NULL,
     timeouts INTEGER NOT NULL
   ) WITHOUT ROWID`,
+  `CREATE TABLE audit_entries (
+    sequence INTEGER PRIMARY KEY,
+    installation_id TEXT NOT NULL,
+    sequence_number INTEGER NOT NULL,
+    occurred_at TEXT NOT NULL,
+    action TEXT NOT NULL,
+    participant_id TEXT,
+    session_id TEXT,
+    field_name TEXT,
+    old_value TEXT,
+    new_value TEXT,
+    UNIQUE (installation_id, sequence_number)
+  )`,
+  `CREATE TRIGGER reject_audit_update BEFORE UPDATE ON audit_entries
+   BEGIN SELECT RAISE(ABORT, 'audit_entries is append-only'); END`,
+  `CREATE TRIGGER reject_audit_delete BEFORE DELETE ON audit_entries
+   WHEN EXISTS (SELECT 1 FROM settings)
+   BEGIN SELECT RAISE(ABORT, 'audit_entries is append-only'); END`,
+  'CREATE TABLE purge_requests (requested_at TEXT NOT NULL)',
 ];
 
 /**

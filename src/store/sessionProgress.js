@@ -1,4 +1,5 @@
 import {createUuid} from 'utils/uuid';
+import {appendSessionAuditEntry} from './auditLog';
 import {
   insertRecord,
   selectRecord,
@@ -7,6 +8,13 @@ import {
 } from './records';
 
 const IS_UNFINISHED = "status IN ('created', 'studying', 'recalling')";
+
+const auditAbort = (transaction, session, abortReason) =>
+  appendSessionAuditEntry(transaction, session, {
+    action: 'session_aborted',
+    fieldName: 'abort_reason',
+    newValue: abortReason,
+  });
 
 export const appendResponse = (transaction, sessionId, response) =>
   insertRecord(transaction, 'responses', {
@@ -27,7 +35,8 @@ export const saveProgress = async (transaction, progress) => {
     progress;
   const storedSession = await selectRecord(
     transaction,
-    `SELECT (SELECT COUNT(*) FROM responses WHERE session_id = sessions.id) AS response_count
+    `SELECT id, participant_id,
+       (SELECT COUNT(*) FROM responses WHERE session_id = sessions.id) AS response_count
      FROM sessions WHERE id = ? AND ${IS_UNFINISHED}`,
     [sessionId],
   );
@@ -47,6 +56,9 @@ export const saveProgress = async (transaction, progress) => {
     pauseCount,
     endedAt: hasEnded ? transaction.timestamp : null,
   });
+  if (status === 'aborted') {
+    await auditAbort(transaction, storedSession, abortReason);
+  }
 };
 
 /** Lists the sessions that are neither completed nor aborted, newest first. */
@@ -63,5 +75,6 @@ export const abortUnfinishedSessions = async transaction => {
       status: 'aborted',
       abortReason: 'interrupted',
     });
+    await auditAbort(transaction, session, 'interrupted');
   }
 };

@@ -2,6 +2,7 @@ import {getProtocol} from 'assessment/protocol';
 import {generateRoute, ROUTE_VERSION} from 'assessment/route';
 import {selectSeed} from 'assessment/seed';
 import {getJunctionCount} from 'assessment/training';
+import {appendSessionAuditEntry} from './auditLog';
 import {getParticipant} from './participants';
 import {
   insertRecord,
@@ -49,6 +50,9 @@ const allocateEvaluationNumber = async (transaction, participant) => {
 const insertSession = async (transaction, plan) => {
   const settings = await getSettings(transaction);
   const participant = await getParticipant(transaction, plan.participantId);
+  if (participant.withdrawnAt) {
+    throw new Error(`participantId ${participant.id} is withdrawn`);
+  }
   const junctionCount = getJunctionCount(plan);
   const seed = await allocateSeed(transaction, plan, junctionCount);
   const isEvaluation = plan.kind === 'evaluation';
@@ -91,6 +95,14 @@ const insertSession = async (transaction, plan) => {
 export const saveSession = async (transaction, plan) => {
   if (!(await getSession(transaction, plan.id))) {
     await insertSession(transaction, plan);
+    if (plan.isGateOverridden) {
+      await appendSessionAuditEntry(transaction, plan, {
+        action: 'gate_overridden',
+      });
+    }
+    await appendSessionAuditEntry(transaction, plan, {
+      action: 'session_started',
+    });
   }
   return getSessionDetail(transaction, plan.id);
 };

@@ -1,9 +1,16 @@
 import {DEFAULT_PROTOCOL, protocolSchema} from 'assessment/protocol';
 import {createUuid} from 'utils/uuid';
 import {parseFields} from 'utils/validation';
+import {appendAuditEntry} from './auditLog';
 import {insertRecord, selectRecord, updateRecord} from './records';
 
 const SETTINGS_ID = 1;
+
+const AUDIT_FIELD_NAMES = {
+  studyMsPerJunction: 'study_ms_per_junction',
+  responseTimeoutMs: 'response_timeout_ms',
+  retryCap: 'retry_cap',
+};
 
 const updateSettings = (transaction, changes) =>
   updateRecord(transaction, 'settings', SETTINGS_ID, changes);
@@ -29,12 +36,36 @@ export const createSettings = async (transaction, credentials) => {
 
 /** Saves the protocol settings, which apply to sessions that begin afterwards. */
 export const saveSettings = async (transaction, input) => {
-  await updateSettings(transaction, parseFields(protocolSchema, input));
+  const protocol = parseFields(protocolSchema, input);
+  const settings = await getSettings(transaction);
+  await updateSettings(transaction, protocol);
+  for (const [name, fieldName] of Object.entries(AUDIT_FIELD_NAMES)) {
+    if (protocol[name] !== settings[name]) {
+      await appendAuditEntry(transaction, {
+        action: 'settings_changed',
+        fieldName,
+        oldValue: String(settings[name]),
+        newValue: String(protocol[name]),
+      });
+    }
+  }
 };
 
-export const saveCredentials = updateSettings;
+export const saveCredentials = async (
+  transaction,
+  credentials,
+  auditAction,
+) => {
+  await updateSettings(transaction, credentials);
+  await appendAuditEntry(transaction, {action: auditAction});
+};
 
 export const saveAttemptCounter = (
   transaction,
   {failedAttemptCount, lockoutEndsAt},
 ) => updateSettings(transaction, {failedAttemptCount, lockoutEndsAt});
+
+export const saveLockout = async (transaction, counter) => {
+  await saveAttemptCounter(transaction, counter);
+  await appendAuditEntry(transaction, {action: 'lockout_started'});
+};

@@ -1,19 +1,23 @@
+import {ABORT_REASON_LABELS} from 'assessment/session';
 import Badge from './Badge';
 
-const BADGES_BY_OUTCOME = {
-  completed: {label: 'Completed', tone: 'success'},
-  interrupted: {label: 'Aborted: interrupted', tone: 'warning'},
-  supervisor_exit: {label: 'Aborted: by supervisor', tone: 'warning'},
+const describeStatus = ({status, abortReason}) => {
+  switch (status) {
+    case 'completed':
+      return {label: 'Completed', tone: 'success'};
+    case 'aborted':
+      return {
+        label: `Aborted: ${ABORT_REASON_LABELS[abortReason]}`,
+        tone: 'warning',
+      };
+    default:
+      // A supervisor sees this only while full storage prevents saving the end.
+      return {label: 'Unfinished', tone: 'warning'};
+  }
 };
 
-// A supervisor sees this only while full storage prevents saving the abort.
-const UNFINISHED_BADGE = {label: 'Unfinished', tone: 'warning'};
-
 const SessionStatusBadge = ({session}) => (
-  <Badge
-    {...(BADGES_BY_OUTCOME[session.abortReason ?? session.status] ??
-      UNFINISHED_BADGE)}
-  />
+  <Badge {...describeStatus(session)} />
 );
 
 export default SessionStatusBadge;

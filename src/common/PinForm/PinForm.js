@@ -1,72 +1,53 @@
 import {useState} from 'react';
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
-import useAction from 'hooks/useAction';
+import {StyleSheet} from 'react-native';
+import {StrongText} from 'common/Text/Text';
+import Touchable from 'common/Touchable/Touchable';
 import useServices from 'hooks/useServices';
+import Colors from 'theme/Colors';
 import PinField from './PinField';
-import useLockoutSeconds from './useLockoutSeconds';
+import PinRecovery from './PinRecovery';
+import SecretForm from './SecretForm';
 
-/** Asks for the PIN, and calls onVerified when it is right. */
+/** Asks for the PIN, offers to recover it, and calls onVerified when it is right. */
 const PinForm = ({
   autoFocus = false,
-  isDestructive = false,
+  isDestructive,
   onVerified,
+  onRecovered,
   onCancel,
 }) => {
   const {authenticator} = useServices();
-  const [pin, setPin] = useState('');
-  const [isRejected, setIsRejected] = useState(false);
-  const lockoutSeconds = useLockoutSeconds();
-  const canSubmit = pin.trim() !== '' && lockoutSeconds === 0;
+  const [isRecovering, setIsRecovering] = useState(false);
+  const endRecovery = () => setIsRecovering(false);
 
-  const {runAction, isBusy, error} = useAction(async () => {
-    setIsRejected(false);
-    if (await authenticator.verifyPin(pin.trim())) {
-      await onVerified();
-    } else {
-      setPin('');
-      setIsRejected(authenticator.getLockoutRemainingMs() === 0);
-    }
-  });
-
-  const getFieldError = () => {
-    if (lockoutSeconds > 0) {
-      return `Too many wrong attempts. Try again in ${lockoutSeconds} s.`;
-    }
-    return isRejected ? 'Wrong PIN. Try again.' : undefined;
-  };
-
-  return (
-    <>
-      <PinField
-        label="PIN"
-        autoFocus={autoFocus}
-        value={pin}
-        error={getFieldError()}
-        onChangeText={setPin}
-        onSubmitEditing={canSubmit ? runAction : undefined}
+  if (isRecovering) {
+    return (
+      <PinRecovery
+        onRecovered={onRecovered ?? endRecovery}
+        onCancel={endRecovery}
       />
-      <SaveErrorNotice error={error} />
-      <ButtonRow>
-        {onCancel && (
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isDisabled={isBusy}
-            onPress={onCancel}
-          />
-        )}
-        <Button
-          label="Confirm"
-          variant={isDestructive ? 'danger' : 'primary'}
-          isDisabled={!canSubmit}
-          isBusy={isBusy}
-          onPress={runAction}
-        />
-      </ButtonRow>
-    </>
+    );
+  }
+  return (
+    <SecretForm
+      renderField={props => (
+        <PinField label="PIN" autoFocus={autoFocus} {...props} />
+      )}
+      verifySecret={authenticator.verifyPin}
+      rejectionMessage="Wrong PIN. Try again."
+      isDestructive={isDestructive}
+      onVerified={onVerified}
+      onCancel={onCancel}>
+      <Touchable onPress={() => setIsRecovering(true)} style={styles.link}>
+        <StrongText style={styles.linkText}>Forgot PIN?</StrongText>
+      </Touchable>
+    </SecretForm>
   );
 };
+
+const styles = StyleSheet.create({
+  link: {justifyContent: 'center', marginRight: 'auto'},
+  linkText: {color: Colors.accentStrong},
+});
 
 export default PinForm;

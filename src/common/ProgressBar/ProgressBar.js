@@ -14,7 +14,7 @@ const ProgressBar = ({label, progress}) => {
       aria-valuemax={100}
       aria-valuenow={percentage}
       style={styles.container}>
-      <CaptionText>{`${label}… ${percentage} %`}</CaptionText>
+      <CaptionText>{`${percentage} %`}</CaptionText>
       <View style={styles.track}>
         <View style={[styles.fill, {width: `${percentage}%`}]} />
       </View>

@@ -4,8 +4,11 @@ import Choice from 'common/Choice/Choice';
 import DisclaimerText from 'common/DisclaimerText/DisclaimerText';
 import PhoneNotice from 'common/Notice/PhoneNotice';
 import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
-import PinField from 'common/PinForm/PinField';
+import NewPinFields from 'common/PinForm/NewPinFields';
 import useNewPin from 'common/PinForm/useNewPin';
+import RecoveryCode, {
+  useNewRecoveryCode,
+} from 'common/RecoveryCode/RecoveryCode';
 import BrandPanel from 'common/SplitScreen/BrandPanel';
 import SplitScreen from 'common/SplitScreen/SplitScreen';
 import {HeadingText, TitleText} from 'common/Text/Text';
@@ -18,9 +21,10 @@ const Disclaimer = () => {
   const {enterSupervisorMode} = useAccess();
   const [isAccepted, setIsAccepted] = useState(false);
   const newPin = useNewPin();
+  const recoveryCode = useNewRecoveryCode();
 
   const {runAction, isBusy, error} = useAction(async () => {
-    await authenticator.setUpTablet(newPin.pin);
+    await authenticator.setUpTablet({pin: newPin.pin, recoveryCode});
     enterSupervisorMode();
   });
 
@@ -36,8 +40,8 @@ const Disclaimer = () => {
         onPress={() => setIsAccepted(!isAccepted)}
       />
       <HeadingText>Choose a supervisor PIN</HeadingText>
-      <PinField {...newPin.pinFieldProps} />
-      <PinField {...newPin.confirmationFieldProps} />
+      <NewPinFields newPin={newPin} />
+      <RecoveryCode code={recoveryCode} />
       <SaveErrorNotice error={error} />
       <Button
         label="Continue"

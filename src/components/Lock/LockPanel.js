@@ -17,7 +17,7 @@ const LockPanel = ({isSessionInterrupted = false, onUnlock}) => {
         />
       )}
       <BodyText>Enter the supervisor PIN to continue.</BodyText>
-      <PinForm onVerified={onUnlock} />
+      <PinForm onVerified={onUnlock} onRecovered={onUnlock} />
     </SplitScreen>
   );
 };

@@ -1,25 +1,43 @@
+import {View} from 'react-native';
+import InvalidBadge from 'common/Badge/InvalidBadge';
 import SessionStatusBadge from 'common/Badge/SessionStatusBadge';
 import Card from 'common/Card/Card';
 import DataTable from 'common/DataTable/DataTable';
 import StatusMessage from 'common/StatusMessage/StatusMessage';
+import {BodyText, CaptionText} from 'common/Text/Text';
 import {
   formatDate,
   formatInteger,
   formatLatency,
   formatPercentage,
 } from 'utils/format';
+import styles from './styles';
+
+const renderDate = session => (
+  <View style={styles.cellLines}>
+    <BodyText>{formatDate(session.startedAt)}</BodyText>
+    {session.visitLabel && <CaptionText>{session.visitLabel}</CaptionText>}
+  </View>
+);
+
+const renderStatus = session => (
+  <>
+    <SessionStatusBadge session={session} />
+    <InvalidBadge session={session} />
+  </>
+);
 
 const COLUMNS = [
   {title: 'No.', minWidth: 44, renderCell: session => session.evaluationNumber},
   {
     title: 'Date',
     minWidth: 120,
-    renderCell: session => formatDate(session.startedAt),
+    renderCell: renderDate,
   },
   {
     title: 'Status',
     minWidth: 175,
-    renderCell: session => <SessionStatusBadge session={session} />,
+    renderCell: renderStatus,
   },
   {
     title: 'Accuracy',

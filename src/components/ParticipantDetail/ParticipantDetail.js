@@ -17,6 +17,8 @@ import EvaluationsCard from './EvaluationsCard';
 import StartActions from './StartActions';
 import styles from './styles';
 import TrainingList from './TrainingList';
+import TrendCards from './TrendCards';
+import WithdrawalButton from './WithdrawalButton';
 
 const formatSubtitle = ({studyLabel, createdAt}) =>
   studyLabel
@@ -52,6 +54,7 @@ const ParticipantDetail = ({navigation, route}) => {
           title={participant.code}
           subtitle={formatSubtitle(participant)}
           onBack={navigation.goBack}>
+          <WithdrawalButton participant={participant} />
           <Button
             label="Edit"
             variant="secondary"
@@ -65,6 +68,7 @@ const ParticipantDetail = ({navigation, route}) => {
           sessions={participant.sessions}
           onSessionPress={openResult}
         />
+        <TrendCards sessions={participant.sessions} />
         {!hasPane && <Card>{trainingList}</Card>}
         {participant.note && (
           <Card title="Note">

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
 import {getTrainingProgress, TRAININGS} from 'assessment/training';
 import Button from 'common/Button/Button';
+import Notice from 'common/Notice/Notice';
 import {CaptionText} from 'common/Text/Text';
 import useAccess from 'hooks/useAccess';
 import usePinDialog from 'hooks/usePinDialog';
+import {formatDate} from 'utils/format';
 import styles from './styles';
 
 const StartActions = ({participant}) => {
@@ -28,6 +30,14 @@ const StartActions = ({participant}) => {
         startSession({kind: 'evaluation', isGateOverridden: true}),
     });
 
+  if (participant.withdrawnAt) {
+    return (
+      <Notice
+        tone="warning"
+        message={`Withdrawn on ${formatDate(participant.withdrawnAt)}. No session can be started.`}
+      />
+    );
+  }
   if (nextTrainingIndex === null) {
     return (
       <Button

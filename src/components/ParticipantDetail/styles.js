@@ -23,6 +23,7 @@ export default StyleSheet.create({
   },
   trainingRow: {borderTopWidth: 1, borderTopColor: Colors.divider},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: Metrics.smallGap},
+  cellLines: {maxWidth: '100%'},
   gateCaption: {width: '100%'},
   action: {flexGrow: 1},
   mainAction: {minHeight: 56},

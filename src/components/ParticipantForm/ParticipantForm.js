@@ -1,16 +1,19 @@
 import Button from 'common/Button/Button';
 import ButtonRow from 'common/Button/ButtonRow';
 import Card from 'common/Card/Card';
+import Notice from 'common/Notice/Notice';
 import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
 import Page from 'common/Page/Page';
 import PageHeader from 'common/Page/PageHeader';
 import TextField from 'common/TextField/TextField';
+import {suggestSaferCode} from 'export/codeSafety';
 import styles from './styles';
 import useParticipantForm from './useParticipantForm';
 
 const ParticipantForm = ({navigation, route}) => {
   const participant = route.params?.participant;
   const form = useParticipantForm(participant);
+  const saferCode = suggestSaferCode(form.values.code);
 
   return (
     <Page>
@@ -27,6 +30,11 @@ const ParticipantForm = ({navigation, route}) => {
           onSubmitEditing={form.submitForm}
           {...form.getFieldProps('code')}
         />
+        {saferCode && (
+          <Notice
+            message={`Excel or R may change this code when they open an export. A form such as ${saferCode} is safer.`}
+          />
+        )}
         <TextField
           label="Study or site label"
           hint="Optional. Up to 60 characters."

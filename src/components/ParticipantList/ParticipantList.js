@@ -8,14 +8,15 @@ import StatusMessage from 'common/StatusMessage/StatusMessage';
 import TextField from 'common/TextField/TextField';
 import {showToast} from 'common/Toast/ToastHost';
 import useDeletion from 'hooks/useDeletion';
+import usePagedQuery from 'hooks/usePagedQuery';
 import usePinDialog from 'hooks/usePinDialog';
+import useServices from 'hooks/useServices';
 import {
   SCREEN_PARTICIPANT_DETAIL,
   SCREEN_PARTICIPANT_FORM,
 } from 'navigation/screenNames';
 import Colors from 'theme/Colors';
 import {PARTICIPANT_COLUMNS} from './columns';
-import useParticipantList from './useParticipantList';
 
 const DeleteButton = ({participant}) => {
   const requestPin = usePinDialog();
@@ -48,8 +49,11 @@ const renderDeleteButton = participant => (
 );
 
 const ParticipantList = ({navigation}) => {
+  const {repository} = useServices();
   const [searchText, setSearchText] = useState('');
-  const query = useParticipantList(searchText);
+  const query = usePagedQuery(['participants', searchText], cursor =>
+    repository.listParticipants({searchText, cursor}),
+  );
 
   // Clearing the search keeps the new participant from being filtered out.
   const openForm = () => {

@@ -1,4 +1,5 @@
 import {TRAININGS} from 'assessment/training';
+import Badge from 'common/Badge/Badge';
 import {StrongText} from 'common/Text/Text';
 import {MISSING_VALUE} from 'utils/format';
 
@@ -6,7 +7,12 @@ export const PARTICIPANT_COLUMNS = [
   {
     title: 'Code',
     minWidth: 130,
-    renderCell: participant => <StrongText>{participant.code}</StrongText>,
+    renderCell: participant => (
+      <>
+        <StrongText>{participant.code}</StrongText>
+        {participant.withdrawnAt && <Badge label="Withdrawn" tone="warning" />}
+      </>
+    ),
   },
   {
     title: 'Study or site',

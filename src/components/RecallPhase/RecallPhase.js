@@ -62,7 +62,7 @@ const RecallPhase = ({state, turnInput, onReminderPress}) => {
         {isFeedback && session.kind === 'training' && (
           <FeedbackMark isCorrect={getLastResponse(state).correct} />
         )}
-        {isReminderAvailable(state) && (
+        {isReminderAvailable(state) && !isTurnShown && (
           <ReminderButton isDisabled={!isPrompt} onPress={onReminderPress} />
         )}
       </View>

@@ -2,17 +2,12 @@ import {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {TURN_LABELS, TURNS} from 'assessment/turns';
 import Icon from 'common/Icon/Icon';
+import {ICONS_BY_TURN} from 'common/JunctionScene/turnIcons';
 import {ParticipantText} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
 import useLayout from 'hooks/useLayout';
 import Colors from 'theme/Colors';
 import styles from './styles';
-
-const ICONS_BY_TURN = {
-  left: 'arrow_left',
-  straight: 'arrow_up',
-  right: 'arrow_right',
-};
 
 const TurnButton = ({turn, isDisabled, turnInput}) => {
   const {isCompact, isNarrow} = useLayout();

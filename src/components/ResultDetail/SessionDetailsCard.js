@@ -1,4 +1,7 @@
 import {View} from 'react-native';
+import {matchesSeed} from 'assessment/route';
+import Badge from 'common/Badge/Badge';
+import InvalidBadge from 'common/Badge/InvalidBadge';
 import SessionStatusBadge from 'common/Badge/SessionStatusBadge';
 import Card from 'common/Card/Card';
 import {BodyText, CaptionText} from 'common/Text/Text';
@@ -6,9 +9,12 @@ import {formatDateTime, formatProtocol, formatSessionName} from 'utils/format';
 import styles from './styles';
 
 const Detail = ({label, value, children}) => (
-  <View accessible style={styles.detail}>
+  <View
+    accessible
+    aria-label={children ? undefined : `${label}: ${value}`}
+    style={styles.detail}>
     <CaptionText>{label}</CaptionText>
-    {children ?? <BodyText aria-label={`${label}: ${value}`}>{value}</BodyText>}
+    <View style={styles.marks}>{children ?? <BodyText>{value}</BodyText>}</View>
   </View>
 );
 
@@ -18,12 +24,24 @@ const SessionDetailsCard = ({session}) => (
     <View style={styles.wrappingRow}>
       <Detail label="Participant" value={session.participant.code} />
       <Detail label="Session" value={formatSessionName(session)} />
+      {session.visitLabel && (
+        <Detail label="Visit" value={session.visitLabel} />
+      )}
       <Detail label="Started" value={formatDateTime(session.startedAt)} />
       <Detail label="Status">
         <SessionStatusBadge session={session} />
+        <InvalidBadge session={session} />
       </Detail>
       <Detail label="Pauses" value={session.pauseCount} />
       <Detail label="Protocol" value={formatProtocol(session)} />
+      <Detail label="Seed" value={session.seed} />
+      <Detail label="Regenerated route">
+        {matchesSeed(session) ? (
+          <Badge label="Matches" tone="success" icon="check" />
+        ) : (
+          <Badge label="Does not match" tone="danger" icon="cross" />
+        )}
+      </Detail>
       {session.isGateOverridden && (
         <Detail label="Training" value="Overridden with PIN" />
       )}

@@ -7,17 +7,21 @@ const useSessionExit = state => {
   const {plan, enterSupervisorMode, lockAfterInterruption} = useAccess();
 
   useEffect(() => {
-    if (!isSaved(state)) {
-      return;
-    }
     const {participantId} = plan;
-    if (state.isExitConfirmed) {
+    // After a failed save the repository keeps the progress, so the supervisor can leave to free storage.
+    if (
+      state.isExitConfirmed &&
+      (isSaved(state) || state.saveStatus === 'failed')
+    ) {
       const isCompleted = state.progress?.status === 'completed';
       enterSupervisorMode({
         participantId,
         sessionId: isCompleted ? state.session.id : null,
       });
-    } else if (state.progress?.abortReason === 'interrupted') {
+    } else if (
+      state.progress?.abortReason === 'interrupted' &&
+      isSaved(state)
+    ) {
       lockAfterInterruption({participantId});
     }
   }, [state, plan, enterSupervisorMode, lockAfterInterruption]);

@@ -4,6 +4,7 @@ import Card from 'common/Card/Card';
 import {BodyText} from 'common/Text/Text';
 import useDialog from 'hooks/useDialog';
 import ChangePinDialog from './ChangePinDialog';
+import ReplaceRecoveryCodeDialog from './ReplaceRecoveryCodeDialog';
 
 const AccessCard = () => {
   const {openDialog, closeDialog} = useDialog();
@@ -13,6 +14,13 @@ const AccessCard = () => {
         The app locks at every launch and after 5 minutes without a touch.
       </BodyText>
       <ButtonRow>
+        <Button
+          label="Replace recovery code"
+          variant="secondary"
+          onPress={() =>
+            openDialog(<ReplaceRecoveryCodeDialog onDismiss={closeDialog} />)
+          }
+        />
         <Button
           label="Change PIN"
           variant="secondary"

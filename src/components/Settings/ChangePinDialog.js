@@ -1,5 +1,5 @@
 import ConfirmDialog from 'common/Dialog/ConfirmDialog';
-import PinField from 'common/PinForm/PinField';
+import NewPinFields from 'common/PinForm/NewPinFields';
 import useNewPin from 'common/PinForm/useNewPin';
 import {showToast} from 'common/Toast/ToastHost';
 import useServices from 'hooks/useServices';
@@ -20,8 +20,7 @@ const ChangePinDialog = ({onDismiss}) => {
       isConfirmDisabled={!newPin.isConfirmed}
       onConfirm={changePin}
       onDismiss={onDismiss}>
-      <PinField autoFocus {...newPin.pinFieldProps} />
-      <PinField {...newPin.confirmationFieldProps} />
+      <NewPinFields autoFocus newPin={newPin} />
     </ConfirmDialog>
   );
 };

@@ -23,7 +23,7 @@ const EraseCard = () => {
       <ConfirmDialog
         isDestructive
         title="Erase everything for good?"
-        message="Anything that you have not exported will be lost. This cannot be undone."
+        message="Anything that you have not exported or backed up will be lost. This cannot be undone."
         confirmLabel="Erase everything"
         onConfirm={eraseTablet}
         onDismiss={closeDialog}

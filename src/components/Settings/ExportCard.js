@@ -1,28 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
 import Button from 'common/Button/Button';
 import ButtonRow from 'common/Button/ButtonRow';
 import Card from 'common/Card/Card';
 import ExportErrorNotice from 'common/Notice/ExportErrorNotice';
-import ProgressBar from 'common/ProgressBar/ProgressBar';
 import {BodyText} from 'common/Text/Text';
 import {exportAllData} from 'export/csvExport';
 import useExport from 'hooks/useExport';
+import useProgressDialog from 'hooks/useProgressDialog';
+import {SCREEN_AUDIT_LOG} from 'navigation/screenNames';
 
 const ExportCard = () => {
-  const dataExport = useExport(exportAllData);
+  const navigation = useNavigation();
+  const runWithProgress = useProgressDialog();
+  const dataExport = useExport(services =>
+    runWithProgress('Exporting', onProgress =>
+      exportAllData(services, onProgress),
+    ),
+  );
   return (
     <Card title="Study records">
       <BodyText>
-        Share every participant, session and response as CSV files.
+        Share every participant, session and response as CSV files, with the
+        audit log and a description of the columns.
       </BodyText>
-      {dataExport.isBusy && (
-        <ProgressBar label="Exporting" progress={dataExport.progress} />
-      )}
       <ExportErrorNotice exportState={dataExport} />
       <ButtonRow>
         <Button
+          label="Audit log"
+          variant="secondary"
+          onPress={() => navigation.navigate(SCREEN_AUDIT_LOG)}
+        />
+        <Button
           label="Export all data"
           variant="secondary"
-          isBusy={dataExport.isBusy}
           onPress={dataExport.startExport}
         />
       </ButtonRow>

@@ -10,10 +10,12 @@ import useForm from 'hooks/useForm';
 import useServices from 'hooks/useServices';
 import {formatProtocolText, parseProtocolText} from './protocolText';
 
-const ProtocolCard = ({settings}) => {
+const ProtocolCard = ({settings, reloadSettings}) => {
   const {repository} = useServices();
   const form = useForm(formatProtocolText(settings), async values => {
     await repository.saveSettings(parseProtocolText(values));
+    await reloadSettings();
+    form.clearEdits();
     showToast('Settings saved');
   });
   useDiscardGuard(form.hasChanges);

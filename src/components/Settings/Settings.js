@@ -7,6 +7,7 @@ import useLayout from 'hooks/useLayout';
 import useServices from 'hooks/useServices';
 import AboutCard from './AboutCard';
 import AccessCard from './AccessCard';
+import BackupCard from './BackupCard';
 import EraseCard from './EraseCard';
 import ExportCard from './ExportCard';
 import ProtocolCard from './ProtocolCard';
@@ -27,7 +28,10 @@ const Settings = ({navigation}) => {
       <View style={[styles.stack, !isNarrow && styles.columns]}>
         <View style={columnStyle}>
           {query.data ? (
-            <ProtocolCard settings={query.data} />
+            <ProtocolCard
+              settings={query.data}
+              reloadSettings={query.refetch}
+            />
           ) : (
             <QueryStatus query={query} />
           )}
@@ -35,6 +39,7 @@ const Settings = ({navigation}) => {
         </View>
         <View style={columnStyle}>
           <ExportCard />
+          <BackupCard />
           <AccessCard />
           <EraseCard />
         </View>

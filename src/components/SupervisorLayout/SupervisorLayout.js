@@ -1,17 +1,23 @@
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import Inert from 'common/Inert/Inert';
 import ToastHost from 'common/Toast/ToastHost';
 import LockPanel from 'components/Lock/LockPanel';
 import {DialogProvider} from 'hooks/useDialog';
+import useInactivityTimeout from 'hooks/useInactivityTimeout';
 import Rail from './Rail';
 import styles from './styles';
-import useInactivityLock from './useInactivityLock';
+import UnsavedProgressNotice from './UnsavedProgressNotice';
 
 /** Surrounds the supervisor screens with the rail, dialogs, toasts and the inactivity lock. */
 const SupervisorLayout = ({state, navigation, children}) => {
-  const {isLocked, lockScreens, unlockScreens, recordActivity} =
-    useInactivityLock();
+  const [isLocked, setIsLocked] = useState(false);
+  const lockScreens = () => {
+    Keyboard.dismiss();
+    setIsLocked(true);
+  };
+  const recordActivity = useInactivityTimeout(lockScreens, !isLocked);
 
   // Returning false observes each touch without becoming its responder.
   const observeTouch = () => {
@@ -35,6 +41,7 @@ const SupervisorLayout = ({state, navigation, children}) => {
             <SafeAreaView
               edges={['top', 'right', 'bottom']}
               style={styles.container}>
+              <UnsavedProgressNotice />
               {children}
             </SafeAreaView>
           </View>
@@ -43,7 +50,7 @@ const SupervisorLayout = ({state, navigation, children}) => {
       </Inert>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>
-          <LockPanel onUnlock={unlockScreens} />
+          <LockPanel onUnlock={() => setIsLocked(false)} />
         </View>
       )}
     </View>

@@ -24,4 +24,5 @@ export default StyleSheet.create({
   selectedRailButton: {backgroundColor: Colors.accentStrong},
   railText: {color: Colors.textOnNavy, fontSize: 13, textAlign: 'center'},
   spacer: {flexGrow: 1},
+  banner: {padding: Metrics.smallGap},
 });

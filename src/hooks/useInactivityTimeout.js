@@ -1,6 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
-import useServices from 'hooks/useServices';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import useServices from './useServices';
 
 const INACTIVITY_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -18,23 +17,17 @@ const getRemainingMs = (clock, lastActivity) =>
     Math.abs(clock.getDate() - lastActivity.date),
   );
 
-/** Locks after INACTIVITY_TIMEOUT_MS without recordActivity, background time included. */
-const useInactivityLock = () => {
+/**
+ * Returns recordActivity, and calls onTimeout after INACTIVITY_TIMEOUT_MS without
+ * a call to it, background time included.
+ */
+const useInactivityTimeout = (onTimeout, isEnabled = true) => {
   const {clock, appState} = useServices();
-  const [isLocked, setIsLocked] = useState(false);
   const lastActivityRef = useRef(null);
-
-  const lockScreens = useCallback(() => {
-    Keyboard.dismiss();
-    setIsLocked(true);
-  }, []);
-
-  const recordActivity = useCallback(() => {
-    lastActivityRef.current = readClocks(clock);
-  }, [clock]);
+  const handleTimeout = useEffectEvent(onTimeout);
 
   useEffect(() => {
-    if (isLocked) {
+    if (!isEnabled) {
       return;
     }
     let cancelTimer = null;
@@ -44,24 +37,21 @@ const useInactivityLock = () => {
       if (remainingMs > 0) {
         cancelTimer = clock.setTimer(checkInactivity, remainingMs);
       } else {
-        lockScreens();
+        handleTimeout();
       }
     };
-    recordActivity();
+    lastActivityRef.current = readClocks(clock);
     checkInactivity();
     const unsubscribe = appState.subscribe(checkInactivity);
     return () => {
       cancelTimer();
       unsubscribe();
     };
-  }, [isLocked, clock, appState, lockScreens, recordActivity]);
+  }, [isEnabled, clock, appState]);
 
-  return {
-    isLocked,
-    lockScreens,
-    unlockScreens: () => setIsLocked(false),
-    recordActivity,
+  return () => {
+    lastActivityRef.current = readClocks(clock);
   };
 };
 
-export default useInactivityLock;
+export default useInactivityTimeout;

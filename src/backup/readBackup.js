@@ -1,0 +1,95 @@
+import {getImportDirectory} from 'export/exportDirectory';
+import {splitIntoBatches} from 'utils/batches';
+import {createProgressTracker} from 'utils/progress';
+import {BackupError} from './BackupError';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  checkByteCount,
+  SECTION_NAMES,
+} from './format';
+import {envelopeSchema} from './schemas';
+import {createRecordParser, parseWithSchema} from './validator';
+
+const BATCH_SIZE = 50;
+
+const countRecords = backup =>
+  SECTION_NAMES.reduce((sum, name) => sum + backup[name].length, 0);
+
+const parseJson = text => {
+  // trim also removes a byte order mark, which JSON.parse rejects.
+  const json = text.trim();
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    const isTruncated = json === '' || json.includes(BACKUP_FORMAT);
+    throw new BackupError(isTruncated ? 'truncated' : 'foreign', error.message);
+  }
+};
+
+const parseEnvelope = text => {
+  const content = parseJson(text);
+  if (content?.format !== BACKUP_FORMAT) {
+    throw new BackupError('foreign', `format must be ${BACKUP_FORMAT}`);
+  }
+  if (content.version > BACKUP_VERSION) {
+    throw new BackupError(
+      'newer',
+      `version must be at most ${BACKUP_VERSION}, received ${content.version}`,
+    );
+  }
+  return parseWithSchema(envelopeSchema, content);
+};
+
+const parseBackup = async (clock, text, onProgress) => {
+  const envelope = parseEnvelope(text);
+  const parseRecord = createRecordParser();
+  const advanceProgress = createProgressTracker(
+    clock,
+    countRecords(envelope),
+    onProgress,
+  );
+
+  const backup = {...envelope};
+  for (const sectionName of SECTION_NAMES) {
+    backup[sectionName] = [];
+    for (const batch of splitIntoBatches(envelope[sectionName], BATCH_SIZE)) {
+      backup[sectionName].push(
+        ...batch.map(record => parseRecord(sectionName, record)),
+      );
+      await advanceProgress(batch.length);
+    }
+  }
+  return backup;
+};
+
+/**
+ * Lets the user pick a file, and resolves to the validated backup in it, or to
+ * null if they cancel. It rejects with BackupError and stores nothing.
+ */
+export const pickBackup = async (
+  {documentPicker, files, clock},
+  onProgress,
+) => {
+  const importDirectory = getImportDirectory(files);
+  try {
+    const file = await documentPicker.pickFile(importDirectory);
+    if (!file) {
+      return null;
+    }
+    checkByteCount(file.byteCount);
+    const text = await file.readText(fraction => onProgress?.(fraction / 2));
+    return await parseBackup(clock, text, fraction =>
+      onProgress?.((1 + fraction) / 2),
+    );
+  } finally {
+    await files.removeDirectory(importDirectory);
+  }
+};
+
+/** Stores a backup from pickBackup in one transaction. */
+export const restoreBackup = ({repository, clock}, backup, onProgress) =>
+  repository.restoreBackup(
+    backup,
+    createProgressTracker(clock, countRecords(backup), onProgress),
+  );

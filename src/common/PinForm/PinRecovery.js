@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import Button from 'common/Button/Button';
+import ButtonRow from 'common/Button/ButtonRow';
+import Notice from 'common/Notice/Notice';
+import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import RecoveryCode, {
+  useNewRecoveryCode,
+} from 'common/RecoveryCode/RecoveryCode';
+import {HeadingText} from 'common/Text/Text';
+import TextField from 'common/TextField/TextField';
+import useAction from 'hooks/useAction';
+import useInactivityTimeout from 'hooks/useInactivityTimeout';
+import useServices from 'hooks/useServices';
+import NewPinFields from './NewPinFields';
+import SecretForm from './SecretForm';
+import useNewPin from './useNewPin';
+
+const renderCodeField = props => (
+  <TextField
+    autoFocus
+    label="Recovery code"
+    hint="The 20 characters kept in the study file."
+    autoCapitalize="characters"
+    {...props}
+  />
+);
+
+/** Takes the recovery code, then a new PIN, then shows the code that replaces the used one. */
+const PinRecovery = ({onRecovered, onCancel}) => {
+  const {authenticator} = useServices();
+  const [step, setStep] = useState('verifyCode');
+  const newPin = useNewPin();
+  const recoveryCode = useNewRecoveryCode();
+
+  // Left open after its first step, this form would admit anyone.
+  useInactivityTimeout(onCancel, step !== 'verifyCode');
+
+  const {runAction, isBusy, error} = useAction(async () => {
+    await authenticator.recoverPin({pin: newPin.pin, recoveryCode});
+    setStep('showNewCode');
+  });
+
+  if (step === 'verifyCode') {
+    return (
+      <SecretForm
+        renderField={renderCodeField}
+        verifySecret={authenticator.verifyRecoveryCode}
+        rejectionMessage="Wrong recovery code. Try again."
+        onVerified={() => setStep('choosePin')}
+        onCancel={onCancel}
+      />
+    );
+  }
+  if (step === 'choosePin') {
+    return (
+      <>
+        <HeadingText>Choose a new PIN</HeadingText>
+        <NewPinFields autoFocus newPin={newPin} />
+        <SaveErrorNotice error={error} />
+        <ButtonRow>
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isDisabled={isBusy}
+            onPress={onCancel}
+          />
+          <Button
+            label="Save"
+            isDisabled={!newPin.isConfirmed}
+            isBusy={isBusy}
+            onPress={runAction}
+          />
+        </ButtonRow>
+      </>
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone="success"
+        message="Your new PIN is set. The old recovery code no longer works."
+      />
+      <RecoveryCode code={recoveryCode} />
+      <Button label="Continue" onPress={onRecovered} />
+    </>
+  );
+};
+
+export default PinRecovery;

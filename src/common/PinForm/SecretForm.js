@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import Button from 'common/Button/Button';
+import ButtonRow from 'common/Button/ButtonRow';
+import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import useAction from 'hooks/useAction';
+import useServices from 'hooks/useServices';
+import useLockoutSeconds from './useLockoutSeconds';
+
+/**
+ * Asks for a secret under the lockout, and calls onVerified once verifySecret
+ * accepts it. renderField(props) draws the input. children precede the buttons.
+ */
+const SecretForm = ({
+  renderField,
+  verifySecret,
+  rejectionMessage,
+  isDestructive = false,
+  onVerified,
+  onCancel,
+  children,
+}) => {
+  const {authenticator} = useServices();
+  const [text, setText] = useState('');
+  const [isRejected, setIsRejected] = useState(false);
+  const lockoutSeconds = useLockoutSeconds();
+  const secret = text.trim();
+  const canSubmit = secret !== '' && lockoutSeconds === 0;
+
+  const {runAction, isBusy, error} = useAction(async () => {
+    setIsRejected(false);
+    if (await verifySecret(secret)) {
+      await onVerified();
+    } else {
+      setText('');
+      setIsRejected(authenticator.getLockoutRemainingMs() === 0);
+    }
+  });
+
+  const getFieldError = () => {
+    if (lockoutSeconds > 0) {
+      return `Too many wrong attempts. Try again in ${lockoutSeconds} s.`;
+    }
+    return isRejected ? rejectionMessage : undefined;
+  };
+
+  return (
+    <>
+      {renderField({
+        value: text,
+        error: getFieldError(),
+        onChangeText: setText,
+        onSubmitEditing: canSubmit ? runAction : undefined,
+      })}
+      <SaveErrorNotice error={error} />
+      <ButtonRow>
+        {children}
+        {onCancel && (
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isDisabled={isBusy}
+            onPress={onCancel}
+          />
+        )}
+        <Button
+          label="Confirm"
+          variant={isDestructive ? 'danger' : 'primary'}
+          isDisabled={!canSubmit}
+          isBusy={isBusy}
+          onPress={runAction}
+        />
+      </ButtonRow>
+    </>
+  );
+};
+
+export default SecretForm;
