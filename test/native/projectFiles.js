@@ -36,11 +36,18 @@ export const listElements = (filePath, tagName) =>
     ),
   );
 
-/** Runs the command from which Gradle and CocoaPods get their list of libraries. */
+// `react-native config` prints the same value, but disables the logger's warnings.
+const AUTOLINKING_SCRIPT = `
+  require('@react-native-community/cli')
+    .loadConfigAsync({})
+    .then(config => console.log(JSON.stringify(config)))`;
+
+/** Loads the configuration from which Gradle and CocoaPods get their list of libraries. */
 export const runAutolinking = () => {
-  const {stdout, stderr} = spawnSync('npx', ['react-native', 'config'], {
-    cwd: ROOT_DIRECTORY,
-    encoding: 'utf8',
-  });
+  const {stdout, stderr} = spawnSync(
+    process.execPath,
+    ['--no-warnings', '--eval', AUTOLINKING_SCRIPT],
+    {cwd: ROOT_DIRECTORY, encoding: 'utf8'},
+  );
   return {config: JSON.parse(stdout), warnings: stderr};
 };
