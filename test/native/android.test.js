@@ -7,7 +7,7 @@ import {
   parseXml,
   readBytes,
   readText,
-  runAutolinking,
+  loadAutolinkingConfig,
 } from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -15,7 +15,7 @@ const MANIFEST_PATH = `${MAIN_DIRECTORY}/AndroidManifest.xml`;
 const RELEASE_MANIFEST_PATTERN =
   /\/src\/(main|release)\/AndroidManifest\w*\.xml$/;
 
-const {config} = runAutolinking();
+const config = loadAutolinkingConfig();
 const buildScript = readText('android/app/build.gradle');
 const xmlPaths = listFiles('android/app/src', /\.xml$/);
 

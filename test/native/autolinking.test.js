@@ -1,6 +1,12 @@
+import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
 import {dependencies} from '../../package.json';
-import {readText, resolvePath, runAutolinking} from './projectFiles';
+import {
+  readText,
+  resolvePath,
+  loadAutolinkingConfig,
+  ROOT_DIRECTORY,
+} from './projectFiles';
 
 const hasNativeCode = packageName =>
   fs
@@ -11,10 +17,19 @@ const nativeLibraries = Object.keys(dependencies)
   .filter(packageName => packageName !== 'react-native')
   .filter(hasNativeCode);
 
-const {config, warnings} = runAutolinking();
+const config = loadAutolinkingConfig();
 
 test('autolinking prints no warning', () => {
-  expect(warnings).toBe('');
+  // `react-native config` disables its logger, so the loader is called directly.
+  const script = "require('@react-native-community/cli').loadConfigAsync({})";
+
+  const {stdout, stderr} = spawnSync(
+    process.execPath,
+    ['--no-deprecation', '--eval', script],
+    {cwd: ROOT_DIRECTORY, encoding: 'utf8'},
+  );
+
+  expect(stdout + stderr).toBe('');
 });
 
 test('autolinking lists exactly the native runtime dependencies', () => {

@@ -1,4 +1,4 @@
-import {spawnSync} from 'node:child_process';
+import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import {DOMParser, onWarningStopParsing} from '@xmldom/xmldom';
@@ -36,18 +36,8 @@ export const listElements = (filePath, tagName) =>
     ),
   );
 
-// `react-native config` prints the same value, but disables the logger's warnings.
-const AUTOLINKING_SCRIPT = `
-  require('@react-native-community/cli')
-    .loadConfigAsync({})
-    .then(config => console.log(JSON.stringify(config)))`;
-
-/** Loads the configuration from which Gradle and CocoaPods get their list of libraries. */
-export const runAutolinking = () => {
-  const {stdout, stderr} = spawnSync(
-    process.execPath,
-    ['--no-warnings', '--eval', AUTOLINKING_SCRIPT],
-    {cwd: ROOT_DIRECTORY, encoding: 'utf8'},
+/** Runs the command from which Gradle and CocoaPods get their list of libraries. */
+export const loadAutolinkingConfig = () =>
+  JSON.parse(
+    execFileSync('npx', ['react-native', 'config'], {cwd: ROOT_DIRECTORY}),
   );
-  return {config: JSON.parse(stdout), warnings: stderr};
-};
