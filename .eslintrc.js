@@ -102,7 +102,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       rules: {
         'import/no-nodejs-modules': 'error',
         'no-restricted-globals': ['error', ...NETWORK_GLOBALS, ...HOST_GLOBALS],
@@ -125,7 +125,7 @@ module.exports = {
       ),
     },
     {
-      files: ['index.js', 'src/services/**'],
+      files: ['./index.js', 'src/services/**'],
       rules: restrictImports(DEVELOPMENT_IMPORTS),
     },
     {

@@ -78,7 +78,7 @@ const chooseTurn = (state, {turn, timestamp}) => {
   if (state.phase !== 'prompt' || state.onsetTimestamp === null) {
     return state;
   }
-  // A touch after the deadline can be delivered before a late timer.
+  // The timer runs after the deadline, so a late touch can arrive first.
   if (timestamp >= getDeadline(state)) {
     return recordResponse(state, 'timeout', null);
   }
@@ -126,18 +126,18 @@ const TRANSITIONS_AT_DEADLINE = {
   correction: advanceRecall,
 };
 
-// Clearing the onset makes the phase restart when the pause ends.
+// The phase restarts when a pause ends, and only then is the pause counted.
 const updatePauseCauses = (state, changes) => {
   const nextState = {...state, ...changes};
-  if (isPaused(state) || !isPaused(nextState)) {
+  if (isPaused(state) === isPaused(nextState)) {
     return nextState;
   }
-  const pausedState = enterPhase(nextState, state.phase);
-  const isStimulusCovered =
-    isInProgress(state) && state.phase !== 'instructions';
-  return isStimulusCovered
-    ? updateProgress(pausedState, {pauseCount: state.progress.pauseCount + 1})
-    : pausedState;
+  if (isPaused(nextState)) {
+    return enterPhase(nextState, state.phase);
+  }
+  return isInProgress(state) && state.phase !== 'instructions'
+    ? updateProgress(nextState, {pauseCount: state.progress.pauseCount + 1})
+    : nextState;
 };
 
 const retrySave = state =>
@@ -185,7 +185,10 @@ export const reduceSession = (state, event) => {
         isExitConfirmed: true,
       };
     case 'saveSucceeded':
-      return {...state, savedProgress: event.progress, saveStatus: 'ok'};
+      return updatePauseCauses(state, {
+        savedProgress: event.progress,
+        saveStatus: 'ok',
+      });
     case 'saveFailed':
       return updatePauseCauses(state, {saveStatus: 'failed'});
     case 'saveRetried':

@@ -9,7 +9,7 @@ import {
   SECTION_NAMES,
 } from './format';
 import {envelopeSchema} from './schemas';
-import {createRecordParser, parseWithSchema} from './validator';
+import {createBackupValidator, parseWithSchema} from './validator';
 
 const BATCH_SIZE = 50;
 
@@ -43,7 +43,7 @@ const parseEnvelope = text => {
 
 const parseBackup = async (clock, text, onProgress) => {
   const envelope = parseEnvelope(text);
-  const parseRecord = createRecordParser();
+  const {parseRecord, checkCompleteness} = createBackupValidator();
   const advanceProgress = createProgressTracker(
     clock,
     countRecords(envelope),
@@ -60,6 +60,7 @@ const parseBackup = async (clock, text, onProgress) => {
       await advanceProgress(batch.length);
     }
   }
+  checkCompleteness();
   return backup;
 };
 

@@ -10,7 +10,7 @@ import {
   checkByteCount,
   SECTION_NAMES,
 } from './format';
-import {createRecordParser} from './validator';
+import {createBackupValidator} from './validator';
 
 const createLimitedAppender = (files, path) => {
   const encoder = new TextEncoder();
@@ -39,7 +39,7 @@ export const writeBackup = (services, onProgress) =>
     const {repository, files, clock} = services;
     const path = `${directory}/${filePrefix}_backup.json`;
     const appendText = createLimitedAppender(files, path);
-    const parseRecord = createRecordParser();
+    const {parseRecord, checkCompleteness} = createBackupValidator();
     const recordCount = await sumCounts(
       SECTION_NAMES,
       repository.countBackupRecords,
@@ -73,6 +73,7 @@ export const writeBackup = (services, onProgress) =>
     for (const sectionName of SECTION_NAMES) {
       await appendSection(sectionName);
     }
+    checkCompleteness();
     await appendText('}\n');
     return [path];
   });

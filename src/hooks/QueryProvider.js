@@ -7,7 +7,7 @@ const DEFAULT_OPTIONS = {
   queries: {networkMode: 'always', retry: false, gcTime: 0},
 };
 
-/** Refetches the mounted queries after every commit, so no screen shows stale records. */
+/** Refetches the mounted queries after every write, so no screen shows stale records. */
 const QueryProvider = ({children}) => {
   const {repository} = useServices();
   const [queryClient] = useState(
@@ -15,7 +15,7 @@ const QueryProvider = ({children}) => {
   );
 
   useEffect(
-    () => repository.subscribeToCommits(() => queryClient.invalidateQueries()),
+    () => repository.subscribeToWrites(() => queryClient.invalidateQueries()),
     [repository, queryClient],
   );
 

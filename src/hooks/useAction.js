@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {ValidationError} from 'utils/validation';
+import useBackButton from './useBackButton';
 
 /**
  * Tracks an asynchronous action. runAction ignores calls while one is pending,
@@ -10,6 +11,9 @@ const useAction = action => {
   const isPendingRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState(null);
+
+  // Going back would look like cancelling an action that still completes.
+  useBackButton({isEnabled: isBusy});
 
   const runAction = async (...args) => {
     if (isPendingRef.current) {

@@ -9,8 +9,7 @@ const useDeletion = () => {
     // Purging first also frees storage for the transaction.
     await purgeExports(files);
     await deleteRecords();
-    // The deletion is committed. If storage is too full to purge, the next launch does it.
-    await Promise.allSettled([repository.purgeDeletedContent()]);
+    await repository.runPendingWrites();
   };
 
   return {

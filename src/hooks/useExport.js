@@ -12,6 +12,7 @@ const useExport = writeFiles => {
 
   const {runAction, isBusy, error} = useAction(async () => {
     setShareError(null);
+    await services.repository.runPendingWrites();
     setPathsToShare(await writeFiles(services));
   });
 

@@ -7,6 +7,8 @@ const viewCapture = {
     const captureUri = await captureRef(view, {
       format: 'png',
       result: 'tmpfile',
+      // iOS's default method can return a blank image for a view taller than the screen.
+      useRenderInContext: true,
     });
     try {
       await FileSystem.copyFile(captureUri, path);

@@ -1,4 +1,4 @@
-import {CorruptDatabaseError, StorageError} from './errors';
+import {UnreadableDatabaseError, StorageError} from './errors';
 import {runMigrations} from './migrations';
 import {MIGRATIONS} from './schema';
 
@@ -30,7 +30,7 @@ const openVerifiedConnection = async openConnection => {
     }
     return connection;
   } catch (cause) {
-    throw new CorruptDatabaseError(cause.message, {cause});
+    throw new UnreadableDatabaseError(cause.message, {cause});
   }
 };
 

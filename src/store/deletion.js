@@ -71,9 +71,14 @@ export const eraseAllData = async transaction => {
  * copies of rows in its pages, and the write-ahead log keeps old pages.
  */
 export const purgeDeletedContent = async connection => {
-  if (await selectRecord(connection, 'SELECT * FROM purge_requests LIMIT 1')) {
-    await connection.execute('VACUUM');
-    await connection.execute('DELETE FROM purge_requests');
+  try {
+    if (
+      await selectRecord(connection, 'SELECT * FROM purge_requests LIMIT 1')
+    ) {
+      await connection.execute('VACUUM');
+      await connection.execute('DELETE FROM purge_requests');
+    }
+  } finally {
+    await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
   }
-  await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 };

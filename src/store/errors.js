@@ -7,7 +7,7 @@ export class StorageError extends Error {
 }
 
 /** The database could not be opened or failed its integrity check. */
-export class CorruptDatabaseError extends StorageError {}
+export class UnreadableDatabaseError extends StorageError {}
 
 /** The database has a schema version that this release does not know. */
 export class NewerDatabaseError extends StorageError {}

@@ -6,6 +6,7 @@ import * as deletion from './deletion';
 import * as exportQueries from './exportQueries';
 import {listParticipants} from './participantList';
 import * as participants from './participants';
+import {runPendingWrites} from './pendingWrites';
 import {createProgressOutbox} from './progressOutbox';
 import * as restore from './restore';
 import * as sessionMarks from './sessionMarks';
@@ -23,7 +24,7 @@ import {runTransaction} from './transaction';
  */
 export const createRepository = ({openConnection, clock, random, appInfo}) => {
   const database = createDatabase(openConnection);
-  const commitListeners = new Set();
+  const writeListeners = new Set();
 
   const bindConnection =
     operation =>
@@ -32,51 +33,62 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
 
   // A transaction is the connection plus the values that a write needs.
   const bindTransaction = operation =>
-    bindConnection(async (connection, ...args) => {
+    bindConnection((connection, ...args) => {
       const timestamp = formatTimestamp(clock.getDate());
       const transaction = {...connection, timestamp, random, appInfo};
-      const result = await runTransaction(connection, () =>
-        operation(transaction, ...args),
-      );
-      commitListeners.forEach(listener => listener());
-      return result;
+      return runTransaction(connection, () => operation(transaction, ...args));
     });
 
-  return {
+  // Listeners also run after a failure, because a commit can take effect and still time out.
+  const notifyAfter =
+    write =>
+    (...args) =>
+      write(...args).finally(() =>
+        writeListeners.forEach(listener => listener()),
+      );
+
+  const bindWrite = operation => notifyAfter(bindTransaction(operation));
+
+  const outbox = createProgressOutbox(
+    bindTransaction(sessionProgress.saveProgress),
+  );
+
+  const repository = {
     open: database.open,
-    subscribeToCommits: listener => {
-      commitListeners.add(listener);
+    subscribeToWrites: listener => {
+      writeListeners.add(listener);
       return () => {
-        commitListeners.delete(listener);
+        writeListeners.delete(listener);
       };
     },
 
     getSettings: bindConnection(settings.getSettings),
-    createSettings: bindTransaction(settings.createSettings),
-    saveSettings: bindTransaction(settings.saveSettings),
-    saveCredentials: bindTransaction(settings.saveCredentials),
-    saveAttemptCounter: bindTransaction(settings.saveAttemptCounter),
-    saveLockout: bindTransaction(settings.saveLockout),
+    createSettings: bindWrite(settings.createSettings),
+    saveSettings: bindWrite(settings.saveSettings),
+    saveCredentials: bindWrite(settings.saveCredentials),
+    saveAttemptCounter: bindWrite(settings.saveAttemptCounter),
+    saveLockout: bindWrite(settings.saveLockout),
 
     listParticipants: bindConnection(listParticipants),
     getParticipantDetail: bindConnection(sessionQueries.getParticipantDetail),
-    createParticipant: bindTransaction(participants.createParticipant),
-    updateParticipant: bindTransaction(participants.updateParticipant),
-    saveWithdrawal: bindTransaction(participants.saveWithdrawal),
+    createParticipant: bindWrite(participants.createParticipant),
+    updateParticipant: bindWrite(participants.updateParticipant),
+    saveWithdrawal: bindWrite(participants.saveWithdrawal),
 
     getSessionDetail: bindConnection(sessionQueries.getSessionDetail),
-    listUnfinishedSessions: bindConnection(
-      sessionProgress.listUnfinishedSessions,
+    getInterruptedSession: bindConnection(
+      sessionProgress.getInterruptedSession,
     ),
-    saveSession: bindTransaction(saveSession),
-    appendResponse: bindTransaction(sessionProgress.appendResponse),
-    saveScore: bindTransaction(sessionProgress.saveScore),
-    ...createProgressOutbox(bindTransaction(sessionProgress.saveProgress)),
-    saveInvalidReason: bindTransaction(sessionMarks.saveInvalidReason),
-    saveVisitLabel: bindTransaction(sessionMarks.saveVisitLabel),
-    abortUnfinishedSessions: bindTransaction(
-      sessionProgress.abortUnfinishedSessions,
-    ),
+    saveSession: bindWrite(saveSession),
+    appendResponse: bindWrite(sessionProgress.appendResponse),
+    saveScore: bindWrite(sessionProgress.saveScore),
+    saveProgress: notifyAfter(outbox.saveProgress),
+    retryUnsavedProgress: notifyAfter(outbox.retryUnsavedProgress),
+    hasUnsavedProgress: outbox.hasUnsavedProgress,
+    acknowledgeInterruption: bindWrite(sessionProgress.acknowledgeInterruption),
+    saveInvalidReason: bindWrite(sessionMarks.saveInvalidReason),
+    saveVisitLabel: bindWrite(sessionMarks.saveVisitLabel),
+    abortUnfinishedSessions: bindWrite(sessionProgress.abortUnfinishedSessions),
 
     listAuditEntries: bindConnection(listAuditEntries),
     countExportRows: bindConnection(exportQueries.countExportRows),
@@ -84,11 +96,13 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     countBackupRecords: bindConnection(backupRecords.countBackupRecords),
     readBackupPage: bindConnection(backupRecords.readBackupPage),
     checkRestoreAllowed: bindConnection(restore.checkRestoreAllowed),
-    restoreBackup: bindTransaction(restore.restoreBackup),
+    restoreBackup: bindWrite(restore.restoreBackup),
 
-    deleteSession: bindTransaction(deletion.deleteSession),
-    deleteParticipant: bindTransaction(deletion.deleteParticipant),
-    eraseAllData: bindTransaction(deletion.eraseAllData),
+    deleteSession: bindWrite(deletion.deleteSession),
+    deleteParticipant: bindWrite(deletion.deleteParticipant),
+    eraseAllData: bindWrite(deletion.eraseAllData),
     purgeDeletedContent: bindConnection(deletion.purgeDeletedContent),
+    runPendingWrites: () => runPendingWrites(repository),
   };
+  return repository;
 };

@@ -18,6 +18,20 @@ export const checkRestoreAllowed = async connection => {
   }
 };
 
+// The last restored audit entry identifies the backup that it came from.
+const isAlreadyRestored = async (connection, {auditEntries}) => {
+  const lastEntry = auditEntries[auditEntries.length - 1];
+  const restoredEntry = await selectRecord(
+    connection,
+    'SELECT * FROM audit_entries WHERE sequence = -1',
+  );
+  return (
+    restoredEntry !== null &&
+    restoredEntry.installationId === lastEntry?.installationId &&
+    restoredEntry.sequenceNumber === lastEntry.sequenceNumber
+  );
+};
+
 const insertSessions = async (transaction, sessions) => {
   const insertChildren = (tableName, getChildren) =>
     insertRecords(
@@ -39,8 +53,14 @@ const insertSessions = async (transaction, sessions) => {
   );
 };
 
-/** Stores a validated backup, and awaits onRecordsStored(recordCount) after each batch. */
+/**
+ * Stores a validated backup, and awaits onRecordsStored(recordCount) after each
+ * batch. A retry after an unacknowledged commit stores nothing more.
+ */
 export const restoreBackup = async (transaction, backup, onRecordsStored) => {
+  if (await isAlreadyRestored(transaction, backup)) {
+    return;
+  }
   await checkRestoreAllowed(transaction);
   const {installationId} = await getSettings(transaction);
   if (

@@ -14,6 +14,7 @@ const VERSION_1 = [
     recovery_iteration_count INTEGER NOT NULL,
     failed_attempt_count INTEGER NOT NULL DEFAULT 0,
     lockout_ends_at TEXT,
+    interrupted_session_id TEXT,
     study_ms_per_junction INTEGER NOT NULL,
     response_timeout_ms INTEGER NOT NULL,
     retry_cap INTEGER NOT NULL
@@ -65,6 +66,7 @@ const VERSION_1 = [
     installation_id TEXT NOT NULL,
     UNIQUE (participant_id, evaluation_number)
   )`,
+  'CREATE INDEX sessions_by_status ON sessions (status)',
   `CREATE TABLE junctions (
     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     junction_index INTEGER NOT NULL,

@@ -6,15 +6,20 @@ import {
   selectRecords,
   updateRecord,
 } from './records';
+import {updateSettings} from './settings';
 
 const IS_UNFINISHED = "status IN ('created', 'studying', 'recalling')";
 
-const auditAbort = (transaction, session, abortReason) =>
-  appendSessionAuditEntry(transaction, session, {
+const recordAbort = async (transaction, session, abortReason) => {
+  if (abortReason === 'interrupted') {
+    await updateSettings(transaction, {interruptedSessionId: session.id});
+  }
+  await appendSessionAuditEntry(transaction, session, {
     action: 'session_aborted',
     fieldName: 'abort_reason',
     newValue: abortReason,
   });
+};
 
 export const appendResponse = (transaction, sessionId, response) =>
   insertRecord(transaction, 'responses', {
@@ -57,24 +62,34 @@ export const saveProgress = async (transaction, progress) => {
     endedAt: hasEnded ? transaction.timestamp : null,
   });
   if (status === 'aborted') {
-    await auditAbort(transaction, storedSession, abortReason);
+    await recordAbort(transaction, storedSession, abortReason);
   }
 };
 
-/** Lists the sessions that are neither completed nor aborted, newest first. */
-export const listUnfinishedSessions = connection =>
-  selectRecords(
-    connection,
-    `SELECT id, participant_id FROM sessions WHERE ${IS_UNFINISHED} ORDER BY sequence DESC`,
-  );
-
 /** ended_at stays null, because the time of the termination is unknown. */
 export const abortUnfinishedSessions = async transaction => {
-  for (const session of await listUnfinishedSessions(transaction)) {
+  const sessions = await selectRecords(
+    transaction,
+    `SELECT id, participant_id FROM sessions WHERE ${IS_UNFINISHED}`,
+  );
+  for (const session of sessions) {
     await updateRecord(transaction, 'sessions', session.id, {
       status: 'aborted',
       abortReason: 'interrupted',
     });
-    await auditAbort(transaction, session, 'interrupted');
+    await recordAbort(transaction, session, 'interrupted');
   }
 };
+
+/** Resolves to the interrupted session that no supervisor has been told of, or null. */
+export const getInterruptedSession = connection =>
+  selectRecord(
+    connection,
+    `SELECT participant_id FROM sessions WHERE ${IS_UNFINISHED}
+     UNION ALL
+     SELECT participant_id FROM sessions
+     WHERE id = (SELECT interrupted_session_id FROM settings)`,
+  );
+
+export const acknowledgeInterruption = transaction =>
+  updateSettings(transaction, {interruptedSessionId: null});

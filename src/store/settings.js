@@ -12,7 +12,7 @@ const AUDIT_FIELD_NAMES = {
   retryCap: 'retry_cap',
 };
 
-const updateSettings = (transaction, changes) =>
+export const updateSettings = (transaction, changes) =>
   updateRecord(transaction, 'settings', SETTINGS_ID, changes);
 
 /** Resolves to null until the tablet has been set up. */

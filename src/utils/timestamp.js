@@ -1,6 +1,8 @@
 import {format} from 'date-fns/format';
 import {isExists} from 'date-fns/isExists';
-import {ISO_TIMESTAMP_REGEX} from 'valibot';
+
+const TIMESTAMP_PATTERN =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}(Z|[+-][01]\d:[0-5]\d)$/;
 
 /** Formats date as RFC 3339 with milliseconds and the current UTC offset. */
 export const formatTimestamp = date =>
@@ -9,5 +11,5 @@ export const formatTimestamp = date =>
 export const isTimestamp = text => {
   // The pattern alone accepts a day such as 30 February.
   const [year, month, day] = text.slice(0, 10).split('-').map(Number);
-  return ISO_TIMESTAMP_REGEX.test(text) && isExists(year, month - 1, day);
+  return TIMESTAMP_PATTERN.test(text) && isExists(year, month - 1, day);
 };

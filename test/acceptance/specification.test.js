@@ -30,6 +30,7 @@ import {
   openTrainingRecall,
   pressTurnButton,
   showResults,
+  TIMEOUT_MS,
   TRAINING_FEEDBACK_MS,
 } from '../helpers/session';
 import {advanceTime} from '../helpers/time';
@@ -121,7 +122,7 @@ test('7. a timeout is an error and is excluded from latency', async () => {
     await openEvaluationRecall();
 
   await answerPrompt(turns[0]);
-  await advanceTime(10000 + EVALUATION_FEEDBACK_MS);
+  await advanceTime(TIMEOUT_MS + EVALUATION_FEEDBACK_MS);
   await answerPrompts(turns.slice(1));
   await showResults();
 

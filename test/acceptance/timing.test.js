@@ -9,7 +9,6 @@ import {
   openEvaluationRecall,
   pressTurnButton,
   STUDY_MS,
-  TIMEOUT_MS,
 } from '../helpers/session';
 import {advanceTime} from '../helpers/time';
 import {
@@ -145,8 +144,16 @@ describe('at a prompt', () => {
     ]);
   });
 
-  test('a touch after the deadline is a timeout even if the timer is late', async () => {
-    device.clock.blockThread(TIMEOUT_MS + 20);
+  test('a touch just before the deadline counts even if it is delivered after it', async () => {
+    await advanceTime(10005);
+
+    await touchTurnButton(turns[0], getTimestamp() - 25);
+
+    expect(getLatencies()).toEqual([9980]);
+  });
+
+  test('a touch at the deadline is a timeout', async () => {
+    await advanceTime(10000);
 
     await pressTurnButton(device, turns[0]);
 

@@ -79,6 +79,7 @@ test.each([
     backup => backup.sessions.push(backup.sessions[0]),
     'sessions.2: id is not unique',
   ],
+  ['a session removed', backup => backup.sessions.pop(), 'is missing'],
   [
     'a gap in the audit log',
     backup => backup.auditEntries.splice(1, 1),

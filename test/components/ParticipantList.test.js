@@ -3,6 +3,7 @@ import {
   enterPin,
   openParticipantList,
   pressButton,
+  pressHardwareBack,
   renderApp,
   typeText,
 } from '../helpers/app';
@@ -81,3 +82,25 @@ test.each([
     );
   },
 );
+
+test('hardware back does not close the dialog of a deletion under way', async () => {
+  const device = await openParticipantList({code: 'P-001'});
+  await pressButton('Delete P-001');
+  device.faults.delayCommits(1000);
+  await enterPin();
+
+  await pressHardwareBack(device);
+
+  expect(screen.getByText('Delete P-001?')).toBeOnTheScreen();
+});
+
+test('the list shows a change whose commit was not acknowledged', async () => {
+  const device = await openParticipantList({code: 'P-001'});
+  await pressButton('Delete P-001');
+  device.faults.dropCommitResults();
+
+  await enterPin();
+  await pressButton('Cancel');
+
+  expect(screen.queryByText('P-001')).toBeNull();
+});

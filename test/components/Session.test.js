@@ -76,6 +76,26 @@ describe('an abort', () => {
     expect(screen.getByText('Aborted: interrupted')).toBeOnTheScreen();
   });
 
+  test('is reported after a relaunch until a supervisor unlocks', async () => {
+    const {device} = await openTrainingRecall();
+    await setAppState(device, 'background');
+
+    await relaunchApp(device);
+    expect(screen.getByText(/Session interrupted/)).toBeOnTheScreen();
+    await enterPin();
+    await relaunchApp(device);
+    expect(screen.queryByText(/Session interrupted/)).toBeNull();
+  });
+
+  test('does not count the pause that preceded it', async () => {
+    const {device} = await openTrainingRecall();
+
+    await setAppState(device, 'inactive');
+    await setAppState(device, 'background');
+
+    expect(getLatestSessionRow(device).pause_count).toBe(0);
+  });
+
   test('does not count as training progress', async () => {
     const {device} = await openTrainingRecall();
 

@@ -5,6 +5,7 @@ import {
   openParticipantList,
   openSettings,
   pressButton,
+  pressText,
   queryButton,
   relaunchApp,
   typeText,
@@ -97,12 +98,12 @@ test('Export all data shares every session', async () => {
 });
 
 describe('Erase all data', () => {
-  test('erases nothing on the PIN alone', async () => {
+  test('erases nothing on the PIN and a repeated tap', async () => {
     const device = await openSettings({code: 'P-001'});
 
     await pressButton('Erase all data');
     await enterPin();
-    await pressButton('Cancel');
+    await pressButton('Erase everything');
 
     expect(device.countRows('participants')).toBe(1);
   });
@@ -112,6 +113,7 @@ describe('Erase all data', () => {
 
     await pressButton('Erase all data');
     await enterPin();
+    await pressText('I understand that this cannot be undone');
     await pressButton('Erase everything');
 
     expect(screen.getByText('Choose a supervisor PIN')).toBeOnTheScreen();

@@ -7,7 +7,8 @@ import {releaseTurnButton, touchTurnButton} from './touch';
 
 export const STUDY_MS = 3000;
 export const NOTICE_MS = 2000;
-export const TIMEOUT_MS = 10000;
+// The response timeout, plus the margin for a touch that is still being delivered.
+export const TIMEOUT_MS = 10050;
 export const TRAINING_FEEDBACK_MS = 900;
 export const EVALUATION_FEEDBACK_MS = 600;
 

@@ -4,6 +4,7 @@ import {
   navigateToSettings,
   openParticipantList,
   pressButton,
+  pressText,
   relaunchApp,
 } from '../helpers/app';
 import {listFiles} from '../helpers/exports';
@@ -34,6 +35,7 @@ const eraseAllData = async () => {
   await navigateToSettings();
   await pressButton('Erase all data');
   await enterPin();
+  await pressText('I understand that this cannot be undone');
   await pressButton('Erase everything');
 };
 

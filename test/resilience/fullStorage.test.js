@@ -8,6 +8,7 @@ import {
   openSettings,
   pressButton,
   pressElement,
+  pressText,
   queryButton,
   relaunchApp,
   renderApp,
@@ -15,7 +16,7 @@ import {
   typeText,
 } from '../helpers/app';
 import {createDevice} from '../helpers/device';
-import {listFiles} from '../helpers/exports';
+import {listFiles, readSharedCsv} from '../helpers/exports';
 import {getLatestResponseRows, getLatestSessionRow} from '../helpers/records';
 import {
   getShownTurn,
@@ -113,16 +114,35 @@ describe('when a response cannot be saved', () => {
     expect(getLatestSessionRow(device).abort_reason).toBe('interrupted');
   });
 
-  test('the supervisor can leave the session and save it afterwards', async () => {
+  test.each([
+    ['Save now', () => pressButton('Save now')],
+    ['returning to the app', () => setAppState(device, 'active')],
+  ])(
+    'after the supervisor leaves the session, %s saves it',
+    async (_, triggerSave) => {
+      await longPressExitCorner();
+      await enterPin();
+      device.faults.clearFaults();
+
+      await triggerSave();
+
+      expect(getLatestResponseRows(device)).toMatchObject([{latency_ms: 700}]);
+      expect(screen.getByText('Aborted: by supervisor')).toBeOnTheScreen();
+      expect(queryButton('Save now')).toBeNull();
+    },
+  );
+
+  test('an export after storage is freed includes it', async () => {
     await longPressExitCorner();
     await enterPin();
     device.faults.clearFaults();
 
-    await pressButton('Save now');
+    await pressText('Unfinished');
+    await pressButton('Export CSV');
 
-    expect(getLatestResponseRows(device)).toMatchObject([{latency_ms: 700}]);
-    expect(screen.getByText('Aborted: by supervisor')).toBeOnTheScreen();
-    expect(queryButton('Save now')).toBeNull();
+    expect(readSharedCsv(device, 'responses.csv')).toMatchObject([
+      {latency_ms: '700'},
+    ]);
   });
 });
 

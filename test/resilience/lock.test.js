@@ -13,7 +13,11 @@ import {
   setAppState,
   typeText,
 } from '../helpers/app';
-import {createConfiguredDevice, createDevice} from '../helpers/device';
+import {
+  createConfiguredDevice,
+  createDevice,
+  TEST_PIN,
+} from '../helpers/device';
 import {openTrainingRecall} from '../helpers/session';
 import {advanceTime} from '../helpers/time';
 
@@ -190,4 +194,13 @@ describe('the inactivity lock', () => {
     await enterPin();
     expect(device.share.shareFiles).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a PIN that is typed and left is cleared', async () => {
+  await renderApp(await createConfiguredDevice());
+  typeText('PIN', TEST_PIN);
+
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(getButton('Confirm')).toBeDisabled();
 });

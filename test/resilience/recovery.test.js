@@ -120,6 +120,16 @@ describe('Forgot PIN?', () => {
     expect(await isCodeAccepted(device, TEST_RECOVERY_CODE)).toBe(false);
   });
 
+  test('shows the new code before it is saved', async () => {
+    await enterRecoveryCode(TEST_RECOVERY_CODE);
+    const codeBeforeSave = getShownCode();
+
+    typeNewPin();
+    await pressButton('Save');
+
+    expect(await isCodeAccepted(device, codeBeforeSave)).toBe(true);
+  });
+
   test('closes when it is left unattended', async () => {
     await enterRecoveryCode(TEST_RECOVERY_CODE);
 

@@ -79,9 +79,20 @@ describe('a restored tablet', () => {
     );
   });
 
-  test('refuses a second restore', async () => {
+  test('is unchanged by a retry of the same restore', async () => {
+    await restoreBackupText(newDevice, backupText);
+
+    expect(newDevice.countRows('sessions')).toBe(
+      oldDevice.countRows('sessions'),
+    );
+  });
+
+  test('refuses to merge another backup', async () => {
+    const otherDevice = await createConfiguredDevice({randomSeed: 3});
+    await addParticipant(otherDevice, {code: 'Q-001'});
+
     await expect(
-      restoreBackupText(newDevice, backupText),
+      restoreBackupText(newDevice, await createBackupText(otherDevice)),
     ).rejects.toMatchObject({reason: 'tabletInUse'});
   });
 });

@@ -21,10 +21,7 @@ const ConfirmDialog = ({
     onDismiss();
   });
   return (
-    <Dialog
-      title={title}
-      message={message}
-      onDismiss={isBusy ? undefined : onDismiss}>
+    <Dialog title={title} message={message} onDismiss={onDismiss}>
       {children}
       <SaveErrorNotice error={error} />
       <ButtonRow>

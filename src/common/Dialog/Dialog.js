@@ -10,7 +10,7 @@ import Metrics from 'theme/Metrics';
  * lock screen, and on Android it would emit the event that pauses a session.
  */
 const Dialog = ({title, message, onDismiss, children}) => {
-  useBackButton(onDismiss);
+  useBackButton({onBack: onDismiss});
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <ScrollView
@@ -19,7 +19,7 @@ const Dialog = ({title, message, onDismiss, children}) => {
         <View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={onDismiss}
+
           style={styles.dialog}>
           <HeadingText style={styles.title}>{title}</HeadingText>
           {message && <BodyText>{message}</BodyText>}

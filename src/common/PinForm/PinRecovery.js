@@ -25,7 +25,10 @@ const renderCodeField = props => (
   />
 );
 
-/** Takes the recovery code, then a new PIN, then shows the code that replaces the used one. */
+/**
+ * Takes the recovery code, then a new PIN. The replacement code is shown both before
+ * and after it is saved, so that a repeated tap or a crash cannot hide it.
+ */
 const PinRecovery = ({onRecovered, onCancel}) => {
   const {authenticator} = useServices();
   const [step, setStep] = useState('verifyCode');
@@ -33,9 +36,10 @@ const PinRecovery = ({onRecovered, onCancel}) => {
   const recoveryCode = useNewRecoveryCode();
 
   // Left open after its first step, this form would admit anyone.
-  useInactivityTimeout(onCancel, step !== 'verifyCode');
+  const recordActivity = useInactivityTimeout(onCancel, step !== 'verifyCode');
 
   const {runAction, isBusy, error} = useAction(async () => {
+    recordActivity();
     await authenticator.recoverPin({pin: newPin.pin, recoveryCode});
     setStep('showNewCode');
   });
@@ -56,6 +60,7 @@ const PinRecovery = ({onRecovered, onCancel}) => {
       <>
         <HeadingText>Choose a new PIN</HeadingText>
         <NewPinFields autoFocus newPin={newPin} />
+        <RecoveryCode code={recoveryCode} />
         <SaveErrorNotice error={error} />
         <ButtonRow>
           <Button

@@ -3,6 +3,7 @@ import Button from 'common/Button/Button';
 import ButtonRow from 'common/Button/ButtonRow';
 import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
 import useAction from 'hooks/useAction';
+import useInactivityTimeout from 'hooks/useInactivityTimeout';
 import useServices from 'hooks/useServices';
 import useLockoutSeconds from './useLockoutSeconds';
 
@@ -25,6 +26,9 @@ const SecretForm = ({
   const lockoutSeconds = useLockoutSeconds();
   const secret = text.trim();
   const canSubmit = secret !== '' && lockoutSeconds === 0;
+
+  // A secret that is typed and left would admit anyone who presses Confirm.
+  useInactivityTimeout(() => setText(''), text !== '');
 
   const {runAction, isBusy, error} = useAction(async () => {
     setIsRejected(false);
@@ -53,7 +57,7 @@ const SecretForm = ({
       })}
       <SaveErrorNotice error={error} />
       <ButtonRow>
-        {children}
+        {!isBusy && children}
         {onCancel && (
           <Button
             label="Cancel"

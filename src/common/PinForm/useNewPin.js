@@ -9,6 +9,8 @@ const useNewPin = () => {
   // Neither field shows an error while it is still being typed.
   const hasPinError = confirmation !== '' && !isValidPin(pin);
   const hasMismatch = !pin.startsWith(confirmation);
+  const isConfirmationPartial =
+    confirmation !== '' && confirmation !== pin && !hasMismatch;
 
   return {
     pin,
@@ -23,6 +25,7 @@ const useNewPin = () => {
     confirmationFieldProps: {
       label: 'Confirm PIN',
       value: confirmation,
+      hint: isConfirmationPartial ? 'The PINs do not match yet.' : undefined,
       error: hasMismatch ? 'The PINs do not match.' : undefined,
       onChangeText: text => setConfirmation(text.trim()),
     },

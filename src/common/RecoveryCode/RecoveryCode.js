@@ -15,13 +15,13 @@ export const useNewRecoveryCode = () => {
 
 const RecoveryCode = ({code}) => (
   <View style={styles.panel}>
-    <LabelText>Your recovery code</LabelText>
+    <LabelText>Your new recovery code</LabelText>
     <StrongText testID="recovery-code" style={styles.code}>
       {code}
     </StrongText>
     <CaptionText>
-      Write it in the study file now. It is shown once, and is the only way to
-      reset a forgotten PIN.
+      Write it in the study file now. It cannot be shown later, and is the only
+      way to reset a forgotten PIN.
     </CaptionText>
   </View>
 );

@@ -1,6 +1,6 @@
 import Button from 'common/Button/Button';
 import MessageScreen from 'common/MessageScreen/MessageScreen';
-import {CorruptDatabaseError, NewerDatabaseError} from 'store/errors';
+import {UnreadableDatabaseError, NewerDatabaseError} from 'store/errors';
 
 const describeError = error => {
   if (error instanceof NewerDatabaseError) {
@@ -10,11 +10,11 @@ const describeError = error => {
         'They were saved by a newer version of the app, and have not been changed. Update TenTurns without uninstalling it.',
     };
   }
-  if (error instanceof CorruptDatabaseError) {
+  if (error instanceof UnreadableDatabaseError) {
     return {
       title: 'The study records cannot be read',
       message:
-        'The database on this tablet may be damaged. It has not been changed. Do not uninstall TenTurns: contact your study’s technical support.',
+        'The database may be damaged, or the tablet’s storage may be full. Nothing has been changed. If freeing storage does not help, contact your study’s technical support, and do not uninstall TenTurns.',
     };
   }
   return {

@@ -73,9 +73,11 @@ const RecallPhase = ({state, turnInput, onReminderPress}) => {
             paddingTop: pagePadding / 2,
             gap: pagePadding / 2,
           }}>
-          <ParticipantText isStrong aria-live="polite" style={styles.message}>
-            {getMessage(state)}
-          </ParticipantText>
+          <View aria-live="polite" collapsable={false}>
+            <ParticipantText isStrong style={styles.message}>
+              {getMessage(state)}
+            </ParticipantText>
+          </View>
           <TurnButtons isDisabled={!isPrompt} turnInput={turnInput} />
         </View>
       </SafeAreaView>

@@ -10,6 +10,9 @@ import useServices from 'hooks/useServices';
 import {runAfterDraw} from 'utils/frames';
 import {formatTimestamp} from 'utils/timestamp';
 
+// A touch that goes down just before the timeout reaches JavaScript just after it.
+const TOUCH_DELIVERY_MARGIN_MS = 50;
+
 /** Runs the session reducer, and owns every timer and write that its state calls for. */
 const useSession = () => {
   const {appState, clock, repository} = useServices();
@@ -38,14 +41,15 @@ const useSession = () => {
   }, [clock, isAwaitingOnset, state.presentationCount]);
 
   const deadline = getDeadline(state);
+  const marginMs = state.phase === 'prompt' ? TOUCH_DELIVERY_MARGIN_MS : 0;
   useEffect(() => {
     if (deadline !== null) {
       return clock.setTimer(
         () => dispatch({type: 'deadlineReached', deadline}),
-        deadline - clock.getTimestamp(),
+        deadline + marginMs - clock.getTimestamp(),
       );
     }
-  }, [clock, deadline]);
+  }, [clock, deadline, marginMs]);
 
   const progressToSave =
     isSaved(state) || state.saveStatus === 'failed' ? null : state.progress;

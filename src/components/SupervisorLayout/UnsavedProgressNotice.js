@@ -1,3 +1,4 @@
+import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import Button from 'common/Button/Button';
 import Notice from 'common/Notice/Notice';
@@ -5,12 +6,30 @@ import useAction from 'hooks/useAction';
 import useServices from 'hooks/useServices';
 import styles from './styles';
 
-/** Shown after the supervisor leaves a session whose last save failed. */
+/**
+ * Shown after the supervisor leaves a session whose last save failed. The save is
+ * retried whenever they return to the app, as they do after freeing storage.
+ */
 const UnsavedProgressNotice = () => {
-  const {repository} = useServices();
-  const {runAction, isBusy} = useAction(repository.retryUnsavedProgress);
+  const {appState, repository} = useServices();
+  const hasUnsavedProgress = useSyncExternalStore(
+    repository.subscribeToWrites,
+    repository.hasUnsavedProgress,
+  );
+  const {runAction, isBusy} = useAction(repository.runPendingWrites);
+
+  const handleAppState = useEffectEvent(state => {
+    if (state === 'active') {
+      runAction();
+    }
+  });
+  useEffect(
+    () => appState.subscribe(state => handleAppState(state)),
+    [appState],
+  );
+
   return (
-    repository.hasUnsavedProgress() && (
+    hasUnsavedProgress && (
       <View style={styles.banner}>
         <Notice
           tone="danger"
