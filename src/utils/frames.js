@@ -1,6 +1,7 @@
 /**
- * Calls callback once the current React commit has been drawn, which is in the
- * second nested animation frame. Returns a function that cancels the request.
+ * Calls callback in the second nested animation frame. React Native reports no
+ * drawing time, and this is the closest estimate of when the current commit has
+ * been drawn. Returns a function that cancels the request.
  */
 export const runAfterDraw = (clock, callback) => {
   let cancelFrame = clock.requestFrame(() => {

@@ -20,7 +20,7 @@ const FeedbackMark = ({isCorrect}) => {
   const {isCompact} = useLayout();
   const {label, icon, backgroundColor} = isCorrect ? CORRECT_MARK : WRONG_MARK;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.markContainer]}>
+    <View style={[StyleSheet.absoluteFill, styles.sceneOverlay]}>
       <View
         accessible
         role="img"

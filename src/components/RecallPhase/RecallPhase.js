@@ -1,5 +1,7 @@
-import {View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {getLandmark} from 'assessment/landmarks';
 import {
   getJunction,
   getLastResponse,
@@ -11,6 +13,8 @@ import {ParticipantText} from 'common/Text/Text';
 import useLayout from 'hooks/useLayout';
 import useMeasuredSize from 'hooks/useMeasuredSize';
 import FeedbackMark from './FeedbackMark';
+import {getRecallMessage} from './messages';
+import RecallNotice from './RecallNotice';
 import ReminderButton from './ReminderButton';
 import styles from './styles';
 import TurnButtons from './TurnButtons';
@@ -18,69 +22,72 @@ import TurnButtons from './TurnButtons';
 // A non-breaking space keeps the line's height, so the scene does not move.
 const BLANK_MESSAGE = '\u00A0';
 
-const getMessage = state => {
-  if (state.phase === 'prompt') {
-    return state.attempt === 1
-      ? 'Which way did you go here?'
-      : 'Please choose again.';
-  }
-  if (state.phase === 'correction') {
-    return 'This was the way.';
-  }
-  if (state.session.kind === 'evaluation') {
-    return BLANK_MESSAGE;
-  }
-  const {correct, chosen} = getLastResponse(state);
-  if (correct) {
-    return 'That’s correct.';
-  }
-  return chosen === 'timeout' ? 'Time ran out.' : 'Not that way.';
+// SafeAreaView would move the buttons natively, without the render that measures them.
+const usePanelStyle = () => {
+  const {pagePadding} = useLayout();
+  const insets = useSafeAreaInsets();
+  return {
+    gap: pagePadding / 2,
+    paddingTop: pagePadding / 2,
+    paddingBottom: pagePadding + insets.bottom,
+    paddingHorizontal: pagePadding + Math.max(insets.left, insets.right),
+  };
 };
 
-/** Draws the prompt, feedback and correction phases. */
+/**
+ * Draws the recallNotice, prompt, feedback and correction phases. Mounting the
+ * scene under the notice keeps its drawing time out of the first prompt's latency.
+ */
 const RecallPhase = ({state, turnInput, onReminderPress}) => {
-  const {pagePadding} = useLayout();
+  const panelStyle = usePanelStyle();
   // Rendering after each layout makes the turn buttons measure themselves again.
   const {onLayout} = useMeasuredSize();
   const {session, phase} = state;
   const junction = getJunction(state);
   const isPrompt = phase === 'prompt';
   const isFeedback = phase === 'feedback';
-  const isTurnShown = phase === 'correction' || state.isReminderShown;
+  const isCorrection = phase === 'correction';
+  const message = getRecallMessage(state);
+
+  const announcement = isPrompt
+    ? `${getLandmark(junction.landmarkId).label}. ${message}`
+    : message;
+  useEffect(() => {
+    if (announcement) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [announcement]);
 
   return (
     <View onLayout={onLayout} style={styles.container}>
       <View style={styles.container}>
         {/* The landmark is absent between prompts, so that a retry has a visible onset. */}
         <JunctionScene
-          landmarkId={isFeedback ? null : junction.landmarkId}
-          turn={isTurnShown ? junction.correctTurn : null}
+          landmarkId={isPrompt || isCorrection ? junction.landmarkId : null}
+          turn={
+            isCorrection || state.isReminderShown ? junction.correctTurn : null
+          }
         />
-        <StepCounter
-          label={`Step ${junction.index} of ${session.junctionCount}`}
-        />
+        {phase === 'recallNotice' ? (
+          <RecallNotice />
+        ) : (
+          <StepCounter
+            label={`Step ${junction.index} of ${session.junctionCount}`}
+          />
+        )}
         {isFeedback && session.kind === 'training' && (
           <FeedbackMark isCorrect={getLastResponse(state).correct} />
         )}
-        {isReminderAvailable(state) && !isTurnShown && (
+        {(isPrompt || isFeedback) && isReminderAvailable(state) && (
           <ReminderButton isDisabled={!isPrompt} onPress={onReminderPress} />
         )}
       </View>
-      <SafeAreaView edges={['left', 'right', 'bottom']}>
-        <View
-          style={{
-            padding: pagePadding,
-            paddingTop: pagePadding / 2,
-            gap: pagePadding / 2,
-          }}>
-          <View aria-live="polite" collapsable={false}>
-            <ParticipantText isStrong style={styles.message}>
-              {getMessage(state)}
-            </ParticipantText>
-          </View>
-          <TurnButtons isDisabled={!isPrompt} turnInput={turnInput} />
-        </View>
-      </SafeAreaView>
+      <View style={panelStyle}>
+        <ParticipantText isStrong style={styles.message}>
+          {message ?? BLANK_MESSAGE}
+        </ParticipantText>
+        <TurnButtons isDisabled={!isPrompt} turnInput={turnInput} />
+      </View>
     </View>
   );
 };

@@ -25,6 +25,7 @@ const TurnButton = ({turn, isDisabled, turnInput}) => {
       aria-label={TURN_LABELS[turn]}
       android_disableSound
       isDisabled={isDisabled}
+      onAccessibilityTap={() => turnInput.activateButton(turn)}
       onPress={event => turnInput.handleButtonPress(turn, event)}
       style={[styles.turnButton, isCompact && styles.compactTurnButton]}>
       <Icon

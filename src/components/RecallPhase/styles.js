@@ -19,10 +19,17 @@ export default StyleSheet.create({
   compactTurnButton: {height: 64},
   turnLabel: {color: Colors.white, userSelect: 'none'},
   wideTurnLabel: {fontSize: 32},
-  markContainer: {
+  sceneOverlay: {
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
+  },
+  noticeBackdrop: {backgroundColor: Colors.backdrop},
+  notice: {
+    maxWidth: '90%',
+    gap: Metrics.smallGap,
+    paddingHorizontal: 32,
+    borderRadius: Metrics.largeRadius,
   },
   mark: {
     padding: Metrics.cardPadding,

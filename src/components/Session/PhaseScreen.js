@@ -32,16 +32,6 @@ const PhaseScreen = ({state, dispatch, turnInput}) => {
           />
         </View>
       );
-    case 'recallNotice':
-      return (
-        <View style={styles.untouchable}>
-          <MessageScreen
-            icon="route"
-            title="Now it is your turn"
-            message="Choose the way you went at each junction."
-          />
-        </View>
-      );
     case 'finished':
       return state.progress.status === 'completed' ? (
         <SessionComplete

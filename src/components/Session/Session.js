@@ -42,7 +42,11 @@ const Session = () => {
           />
         </Inert>
         {hasOverlay && (
-          <View style={StyleSheet.absoluteFill}>
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              !hasStorageError && styles.untouchable,
+            ]}>
             {hasStorageError ? (
               <StorageErrorScreen
                 isRetrying={state.saveStatus === 'retrying'}

@@ -3,7 +3,7 @@ import Colors from 'theme/Colors';
 
 export default StyleSheet.create({
   container: {flex: 1, backgroundColor: Colors.page},
-  // A thumb that comes to rest before recall must target a view that stays
+  // A thumb that comes to rest before a prompt must target a view that stays
   // mounted, because Android sends the later fingers to the same view.
   untouchable: {flex: 1, pointerEvents: 'none'},
   exitCorner: {position: 'absolute', top: 0, right: 0},

@@ -21,7 +21,12 @@ const useTurnInput = dispatch => {
   const {clock} = useServices();
   const boundsByTurnRef = useRef({});
 
+  const activateButton = turn =>
+    dispatch({type: 'turnChosen', turn, timestamp: clock.getTimestamp()});
+
   return {
+    activateButton,
+
     setButtonBounds: (turn, bounds) => {
       boundsByTurnRef.current[turn] = bounds;
     },
@@ -45,10 +50,10 @@ const useTurnInput = dispatch => {
     },
 
     // A press with a position is the release of a touch that was already judged
-    // when it went down. A screen reader's or keyboard's press has no position.
+    // when it went down. TalkBack's or a keyboard's press has no position.
     handleButtonPress: (turn, {nativeEvent}) => {
       if (!nativeEvent.pageX) {
-        dispatch({type: 'turnChosen', turn, timestamp: clock.getTimestamp()});
+        activateButton(turn);
       }
     },
   };
