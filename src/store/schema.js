@@ -66,7 +66,9 @@ const VERSION_1 = [
     installation_id TEXT NOT NULL,
     UNIQUE (participant_id, evaluation_number)
   )`,
-  'CREATE INDEX sessions_by_status ON sessions (status)',
+  // Without participant_id, each row of the participant list would read every
+  // completed session.
+  'CREATE INDEX sessions_by_status ON sessions (status, participant_id)',
   `CREATE TABLE junctions (
     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     junction_index INTEGER NOT NULL,
