@@ -7,6 +7,11 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
   'PRAGMA synchronous = FULL',
+  // A restore inserts random UUIDs all over the indexes. With the default 2 MB cache
+  // and statement journals on disk, it writes each page dozens of times. A negative
+  // cache_size is in KiB. Neither setting affects the rollback journal.
+  'PRAGMA cache_size = -32000',
+  'PRAGMA temp_store = MEMORY',
 ];
 
 const convertErrors = connection => ({

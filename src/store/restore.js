@@ -4,7 +4,8 @@ import {appendAuditEntry} from './auditLog';
 import {insertRecords, selectRecord} from './records';
 import {getSettings, saveSettings} from './settings';
 
-const BATCH_SIZE = 50;
+// Large enough that most INSERT statements reach the parameter limit.
+const BATCH_SIZE = 200;
 
 /** Rejects if a participant was added or a backup restored since set-up. */
 export const checkRestoreAllowed = async connection => {
