@@ -42,22 +42,22 @@ const parseEnvelope = text => {
 };
 
 const parseBackup = async (clock, text, onProgress) => {
-  const envelope = parseEnvelope(text);
+  const backup = parseEnvelope(text);
   const {parseRecord, checkCompleteness} = createBackupValidator();
   const advanceProgress = createProgressTracker(
     clock,
-    countRecords(envelope),
+    countRecords(backup),
     onProgress,
   );
 
-  const backup = {...envelope};
+  // Each parsed record replaces its input, so that the study is in memory only once.
   for (const sectionName of SECTION_NAMES) {
-    backup[sectionName] = [];
-    for (const batch of splitIntoBatches(envelope[sectionName], BATCH_SIZE)) {
-      backup[sectionName].push(
-        ...batch.map(record => parseRecord(sectionName, record)),
-      );
-      await advanceProgress(batch.length);
+    const records = backup[sectionName];
+    for (const indexes of splitIntoBatches([...records.keys()], BATCH_SIZE)) {
+      for (const index of indexes) {
+        records[index] = parseRecord(sectionName, records[index]);
+      }
+      await advanceProgress(indexes.length);
     }
   }
   checkCompleteness();

@@ -18,13 +18,15 @@ import {TURNS} from 'assessment/turns';
 import {isTimestamp} from 'utils/timestamp';
 import {SECTION_NAMES} from './format';
 
+const MAX_COUNT = 2 ** 31 - 1;
+
 const uuid = v.pipe(v.string(), v.uuid());
 const timestamp = v.pipe(v.string(), v.check(isTimestamp, 'Invalid timestamp'));
-const count = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0),
-  v.maxValue(2 ** 31 - 1),
+// Counts are the most frequent field, and a pipe of four actions takes three times as long.
+const count = v.custom(
+  value => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT,
+  issue =>
+    `Expected an integer from 0 to ${MAX_COUNT}, received ${issue.received}`,
 );
 const createKeySchema = labels => v.picklist(Object.keys(labels));
 

@@ -45,6 +45,9 @@ test.each([
   [{seed: 5}, 'seed is not in usedSeeds'],
   [{evaluationNumber: 1}, 'evaluationNumber is not unique'],
   [{evaluationNumber: 3}, 'evaluationNumber exceeds lastEvaluationNumber'],
+  [{pauseCount: -1}, 'pauseCount: Expected an integer'],
+  [{pauseCount: 0.5}, 'pauseCount: Expected an integer'],
+  [{pauseCount: 2 ** 31}, 'pauseCount: Expected an integer'],
   [{trainingIndex: 3}, 'does not match kind'],
   [{score: null}, 'does not match status'],
   [{junctions: []}, 'junctions do not match seed'],
@@ -64,7 +67,10 @@ test.each([
   [{chosen: 'timeout'}, 'correct flag does not match'],
   [{latencyMs: 149}, 'latencyMs is out of range'],
   [{latencyMs: 5000}, 'score does not match responses'],
-  [{latencyMs: '1000'}, 'sessions.1.responses.0.latencyMs: Invalid type'],
+  [
+    {latencyMs: '1000'},
+    'sessions.1.responses.0.latencyMs: Expected an integer',
+  ],
 ])('a response with %j is refused', async (changes, expectedMessage) => {
   await expect(
     readAlteredBackup((_, session) =>
