@@ -9,18 +9,18 @@ import {TURNS} from 'assessment/turns';
 import {formatTimestamp} from 'utils/timestamp';
 
 const TIMEOUT_PCT = 3;
-const GUESS_PCT = 25;
+const DEFAULT_GUESS_PCT = 25;
 
 const createDeadlineEvent = state => ({
   type: 'deadlineReached',
   deadline: getDeadline(state),
 });
 
-const drawPromptEvent = (state, {drawIndex}) => {
+const drawPromptEvent = (state, {drawIndex}, guessPct) => {
   if (drawIndex(100) < TIMEOUT_PCT) {
     return createDeadlineEvent(state);
   }
-  const isGuess = drawIndex(100) < GUESS_PCT;
+  const isGuess = drawIndex(100) < guessPct;
   return {
     type: 'turnChosen',
     turn: isGuess
@@ -34,7 +34,12 @@ const drawPromptEvent = (state, {drawIndex}) => {
  * Plays session through the real reducer as a simulated participant, and returns
  * its final progress. The app goes to the background at interruptedJunctionIndex.
  */
-export const simulateSession = ({session, clock, interruptedJunctionIndex}) => {
+export const simulateSession = ({
+  session,
+  clock,
+  interruptedJunctionIndex,
+  guessPct = DEFAULT_GUESS_PCT,
+}) => {
   const seededRandom = createSeededRandom(session.seed + 1);
   let state = reduceSession(INITIAL_SESSION_STATE, {
     type: 'sessionSaved',
@@ -59,7 +64,7 @@ export const simulateSession = ({session, clock, interruptedJunctionIndex}) => {
     }
     const event =
       state.phase === 'prompt'
-        ? drawPromptEvent(state, seededRandom)
+        ? drawPromptEvent(state, seededRandom, guessPct)
         : createDeadlineEvent(state);
     clock.advanceWallClock(
       (event.timestamp ?? event.deadline) - state.onsetTimestamp,

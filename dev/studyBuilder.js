@@ -18,6 +18,11 @@ const DAYS_BETWEEN_VISITS = 91;
 const getVisitDate = (date, dayOffset) =>
   set(addDays(date, dayOffset), {hours: 10, minutes: 0});
 
+export const createSampleCredentials = random => ({
+  ...createPinCredentials(SAMPLE_PIN, random),
+  ...createRecoveryCredentials(generateRecoveryCode(random), random),
+});
+
 /**
  * Sets up the empty database behind connection with SAMPLE_PIN, and returns
  * functions that add simulated records. Their dates start visitCount visits ago.
@@ -42,10 +47,7 @@ export const createStudyBuilder = async ({
     appInfo,
   });
   await repository.open();
-  await repository.createSettings({
-    ...createPinCredentials(SAMPLE_PIN, random),
-    ...createRecoveryCredentials(generateRecoveryCode(random), random),
-  });
+  await repository.createSettings(createSampleCredentials(random));
 
   const addSession = async (plan, simulationOptions) => {
     const session = await repository.saveSession({
