@@ -1,58 +1,81 @@
 import {Fragment} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Line, Text} from 'react-native-svg';
 import useMeasuredSize from 'hooks/useMeasuredSize';
 import Colors from 'theme/Colors';
 import Fonts from 'theme/Fonts';
+import {createScale} from './scale';
 
-const HEIGHT = 190;
-const MARGINS = {top: 22, right: 4, bottom: 28, left: 50};
+const FONT_SIZE = 13;
 
-export const ChartText = props => (
-  <Text
-    fill={Colors.textSecondary}
-    fontFamily={Fonts.regular}
-    fontSize={13}
-    textAnchor="middle"
-    {...props}
-  />
-);
+/** SVG text that follows the system's font scale, which react-native-svg ignores. */
+export const ChartText = props => {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <Text
+      fill={Colors.textSecondary}
+      fontFamily={Fonts.regular}
+      fontSize={FONT_SIZE * fontScale}
+      textAnchor="middle"
+      {...props}
+    />
+  );
+};
 
-const createScale = (width, categoryCount, maxValue) => {
-  const left = MARGINS.left;
-  const right = width - MARGINS.right;
-  const top = MARGINS.top;
-  const bottom = HEIGHT - MARGINS.bottom;
-  const bandWidth = (right - left) / categoryCount;
-  return {
-    left,
-    right,
-    top,
-    bottom,
-    bandWidth,
-    getX: categoryIndex => left + bandWidth * (categoryIndex + 0.5),
-    getY: value => bottom - ((bottom - top) * value) / maxValue,
-  };
+const ValueAxis = ({scale, ticks}) =>
+  ticks.map(({value, label}) => (
+    <Fragment key={value}>
+      <Line
+        x1={scale.left}
+        x2={scale.right}
+        y1={scale.getY(value)}
+        y2={scale.getY(value)}
+        stroke={Colors.divider}
+      />
+      <ChartText
+        x={scale.left - 8}
+        y={scale.getY(value) + scale.lineHeight / 4}
+        textAnchor="end">
+        {label}
+      </ChartText>
+    </Fragment>
+  ));
+
+/** Omits the labels that would touch a neighbour or cross the right edge. */
+const CategoryAxis = ({scale, labels, labelWidth}) => {
+  const interval = Math.ceil(labelWidth / scale.bandWidth);
+  const isShown = index =>
+    index % interval === 0 && scale.getX(index) + labelWidth / 2 <= scale.right;
+  return labels.map(
+    (lines, index) =>
+      isShown(index) &&
+      lines.map((line, lineIndex) => (
+        <ChartText
+          key={lineIndex}
+          x={scale.getX(index)}
+          y={scale.bottom + 4 + scale.lineHeight * (lineIndex + 1)}>
+          {line}
+        </ChartText>
+      )),
+  );
 };
 
 /**
- * Draws a category axis and a value axis around renderMarks(scale). ticks are
- * ascending {value, label}. description replaces the picture for screen readers.
+ * Draws a category axis and a value axis around renderMarks(scale). Each category
+ * label is an array of lines, and ticks are ascending {value, label}. description
+ * replaces the picture for screen readers.
  */
 const Chart = ({
   description,
   categoryLabels,
-  minLabelWidth = 24,
+  labelWidth = 20,
   ticks,
   renderMarks,
 }) => {
+  const {fontScale} = useWindowDimensions();
   const {width, onLayout} = useMeasuredSize();
-  const scale = createScale(
-    width,
-    categoryLabels.length,
-    ticks[ticks.length - 1].value,
-  );
-  const labelInterval = Math.ceil(minLabelWidth / scale.bandWidth);
+  const maxValue = ticks[ticks.length - 1].value;
+  const scale = createScale({width, fontScale, categoryLabels, maxValue});
 
   return (
     <View
@@ -60,43 +83,23 @@ const Chart = ({
       role="img"
       aria-label={description}
       onLayout={onLayout}
-      style={styles.chart}>
+      style={{height: scale.height}}>
       {width > 0 && (
-        <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-          {ticks.map(({value, label}) => (
-            <Fragment key={value}>
-              <Line
-                x1={scale.left}
-                x2={scale.right}
-                y1={scale.getY(value)}
-                y2={scale.getY(value)}
-                stroke={Colors.divider}
-              />
-              <ChartText
-                x={scale.left - 8}
-                y={scale.getY(value) + 4}
-                textAnchor="end">
-                {label}
-              </ChartText>
-            </Fragment>
-          ))}
-          {categoryLabels.map(
-            (label, index) =>
-              index % labelInterval === 0 && (
-                <ChartText key={index} x={scale.getX(index)} y={HEIGHT - 6}>
-                  {label}
-                </ChartText>
-              ),
-          )}
+        <Svg
+          width={width}
+          height={scale.height}
+          style={StyleSheet.absoluteFill}>
+          <ValueAxis scale={scale} ticks={ticks} />
+          <CategoryAxis
+            scale={scale}
+            labels={categoryLabels}
+            labelWidth={labelWidth * fontScale}
+          />
           {renderMarks(scale)}
         </Svg>
       )}
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  chart: {height: HEIGHT},
-});
 
 export default Chart;

@@ -5,20 +5,21 @@ import useTableLayout from './useTableLayout';
 
 /**
  * A striped table of records, each with an id. A column is {title, minWidth,
- * renderCell(record)}, and columns share the width in proportion to minWidth.
+ * flexGrow?, renderCell(record)}. Columns share the spare width in proportion to
+ * flexGrow, which defaults to minWidth.
  */
 const DataTable = ({columns, records, rowTestID, onRowPress}) => {
-  const {isStacked, onLayout} = useTableLayout(columns);
+  const layout = useTableLayout({columns, isPressable: Boolean(onRowPress)});
   return (
-    <View onLayout={onLayout}>
-      {!isStacked && <TableHeader columns={columns} />}
+    <View onLayout={layout.onLayout}>
+      <TableHeader columns={columns} layout={layout} />
       {records.map((record, rowIndex) => (
         <TableRow
           key={record.id}
           columns={columns}
           record={record}
           rowIndex={rowIndex}
-          isStacked={isStacked}
+          layout={layout}
           testID={rowTestID}
           onPress={onRowPress}
         />

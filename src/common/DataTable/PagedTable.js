@@ -1,6 +1,6 @@
 import {FlatList, StyleSheet, View} from 'react-native';
+import usePagePadding from 'common/Page/usePagePadding';
 import QueryStatus from 'common/StatusMessage/QueryStatus';
-import useLayout from 'hooks/useLayout';
 import Colors from 'theme/Colors';
 import Metrics from 'theme/Metrics';
 import TableHeader from './TableHeader';
@@ -20,8 +20,12 @@ const PagedTable = ({
   renderRowAction,
   onRowPress,
 }) => {
-  const {pagePadding} = useLayout();
-  const {isStacked, onLayout} = useTableLayout(columns);
+  const padding = usePagePadding();
+  const layout = useTableLayout({
+    columns,
+    isPressable: Boolean(onRowPress),
+    hasAction: Boolean(renderRowAction),
+  });
   const records = query.isSuccess ? query.data : [];
   const hasRecords = records.length > 0;
 
@@ -37,7 +41,7 @@ const PagedTable = ({
         columns={columns}
         record={item}
         rowIndex={index}
-        isStacked={isStacked}
+        layout={layout}
         action={renderRowAction?.(item)}
         testID={rowTestID}
         onPress={onRowPress}
@@ -53,19 +57,14 @@ const PagedTable = ({
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
       removeClippedSubviews={false}
-      contentContainerStyle={[styles.content, {padding: pagePadding}]}
+      contentContainerStyle={[styles.content, padding]}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
           {hasRecords && (
             <View style={[styles.cardBody, styles.cardTop]}>
-              <View onLayout={onLayout}>
-                {!isStacked && (
-                  <TableHeader
-                    columns={columns}
-                    hasActionColumn={Boolean(renderRowAction)}
-                  />
-                )}
+              <View onLayout={layout.onLayout}>
+                <TableHeader columns={columns} layout={layout} />
               </View>
             </View>
           )}

@@ -2,17 +2,18 @@ import {View} from 'react-native';
 import {LabelText} from 'common/Text/Text';
 import styles from './styles';
 
-const TableHeader = ({columns, hasActionColumn = false}) => (
-  <View style={[styles.row, styles.headerRow]}>
-    <View style={[styles.cells, styles.headerCells]}>
+const TableHeader = ({columns, layout}) =>
+  !layout.isStacked && (
+    <View style={styles.header}>
       {columns.map(column => (
-        <View key={column.title} style={[styles.cell, {flex: column.minWidth}]}>
+        <View
+          key={column.title}
+          style={[styles.cell, layout.getCellStyle(column)]}>
           <LabelText>{column.title}</LabelText>
         </View>
       ))}
+      <View style={{width: layout.trailingWidth}} />
     </View>
-    {hasActionColumn && <View style={styles.action} />}
-  </View>
-);
+  );
 
 export default TableHeader;

@@ -1,19 +1,22 @@
 import {View} from 'react-native';
+import DisclosureIcon from 'common/Icon/DisclosureIcon';
 import {BodyText, CaptionText} from 'common/Text/Text';
 import Touchable from 'common/Touchable/Touchable';
 import styles from './styles';
 
-const TableCell = ({column, record, isStacked}) => {
+const TableCell = ({column, record, layout}) => {
   const value = column.renderCell(record);
-  const content =
-    typeof value === 'object' ? value : <BodyText>{value}</BodyText>;
-  return isStacked ? (
-    <View style={[styles.cell, styles.stackedCell]}>
-      <CaptionText>{column.title}</CaptionText>
-      <View style={[styles.cell, styles.stackedContent]}>{content}</View>
+  // A screen reader does not connect a cell to the header row.
+  const label = layout.isStacked ? undefined : `${column.title}, ${value}`;
+  return (
+    <View style={[styles.cell, layout.getCellStyle(column)]}>
+      {layout.isStacked && <CaptionText>{column.title}</CaptionText>}
+      {typeof value === 'object' ? (
+        <View style={styles.cellContent}>{value}</View>
+      ) : (
+        <BodyText aria-label={label}>{value}</BodyText>
+      )}
     </View>
-  ) : (
-    <View style={[styles.cell, {flex: column.minWidth}]}>{content}</View>
   );
 };
 
@@ -22,28 +25,32 @@ const TableRow = ({
   columns,
   record,
   rowIndex,
-  isStacked,
+  layout,
   action,
   testID,
   onPress,
 }) => {
-  const Cells = onPress ? Touchable : View;
+  const RowBody = onPress ? Touchable : View;
   return (
     <View
       testID={testID}
       style={[styles.row, rowIndex % 2 === 1 && styles.stripedRow]}>
-      <Cells
+      <RowBody
+        accessible
         onPress={onPress && (() => onPress(record))}
-        style={[styles.cells, isStacked && styles.stackedCells]}>
-        {columns.map(column => (
-          <TableCell
-            key={column.title}
-            column={column}
-            record={record}
-            isStacked={isStacked}
-          />
-        ))}
-      </Cells>
+        style={styles.rowBody}>
+        <View style={[styles.cells, layout.isStacked && styles.stackedCells]}>
+          {columns.map(column => (
+            <TableCell
+              key={column.title}
+              column={column}
+              record={record}
+              layout={layout}
+            />
+          ))}
+        </View>
+        {onPress && <DisclosureIcon />}
+      </RowBody>
       {action}
     </View>
   );

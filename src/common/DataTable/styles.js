@@ -1,38 +1,31 @@
 import {StyleSheet} from 'react-native';
 import Colors from 'theme/Colors';
-import Metrics from 'theme/Metrics';
+
+export const CELL_PADDING = 6;
+
+const centredRow = {flexDirection: 'row', alignItems: 'center'};
 
 export default StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: Colors.white,
+  header: {
+    ...centredRow,
+    minHeight: 44,
+    paddingHorizontal: CELL_PADDING,
+    backgroundColor: Colors.tableHeader,
   },
+  row: {...centredRow, backgroundColor: Colors.white},
   stripedRow: {backgroundColor: Colors.tableStripe},
-  headerRow: {backgroundColor: Colors.tableHeader},
-  cells: {
+  rowBody: {
+    ...centredRow,
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     minHeight: 52,
-    paddingHorizontal: 6,
+    paddingHorizontal: CELL_PADDING,
   },
-  headerCells: {minHeight: 44},
-  cell: {
-    flexDirection: 'row',
+  cells: {...centredRow, flex: 1},
+  stackedCells: {
     flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
-    padding: 6,
-  },
-  action: {width: Metrics.controlHeight},
-  stackedCells: {flexWrap: 'wrap', columnGap: Metrics.gap, paddingVertical: 4},
-  stackedCell: {
-    flexDirection: 'column',
-    flexWrap: 'nowrap',
     alignItems: 'flex-start',
-    gap: 0,
-    maxWidth: '100%',
+    paddingVertical: 4,
   },
-  stackedContent: {padding: 0, maxWidth: '100%'},
+  cell: {flexShrink: 1, padding: CELL_PADDING},
+  cellContent: {...centredRow, flexWrap: 'wrap', gap: 4},
 });

@@ -1,7 +1,9 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import ScrollArea from 'common/ScrollArea/ScrollArea';
 import {BodyText, HeadingText} from 'common/Text/Text';
 import useBackButton from 'hooks/useBackButton';
+import useLayout from 'hooks/useLayout';
 import Colors from 'theme/Colors';
 import Metrics from 'theme/Metrics';
 
@@ -10,22 +12,21 @@ import Metrics from 'theme/Metrics';
  * lock screen, and on Android it would emit the event that pauses a session.
  */
 const Dialog = ({title, message, onDismiss, children}) => {
+  const {isCompact} = useLayout();
   useBackButton({onBack: onDismiss});
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}>
+      <ScrollArea contentContainerStyle={styles.scrollContent}>
         <View
           role="dialog"
           aria-modal
-
-          style={styles.dialog}>
-          <HeadingText style={styles.title}>{title}</HeadingText>
+          onAccessibilityEscape={onDismiss}
+          style={[styles.dialog, isCompact && styles.compactDialog]}>
+          <HeadingText style={!isCompact && styles.title}>{title}</HeadingText>
           {message && <BodyText>{message}</BodyText>}
           {children}
         </View>
-      </ScrollView>
+      </ScrollArea>
     </SafeAreaView>
   );
 };
@@ -46,6 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: Metrics.largeRadius,
     backgroundColor: Colors.white,
   },
+  compactDialog: {gap: 12, padding: Metrics.gap},
   title: {fontSize: 22},
 });
 

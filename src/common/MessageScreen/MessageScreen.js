@@ -11,7 +11,7 @@ import Colors from 'theme/Colors';
 
 /** A full screen with one centred message, in text large enough for a participant. */
 const MessageScreen = ({icon, title, message, supervisorNote, children}) => {
-  const {isCompact, pagePadding} = useLayout();
+  const {isShort, pagePadding} = useLayout();
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView
@@ -19,7 +19,7 @@ const MessageScreen = ({icon, title, message, supervisorNote, children}) => {
           styles.content,
           {gap: pagePadding, padding: pagePadding},
         ]}>
-        {!isCompact && (
+        {!isShort && (
           <View style={styles.iconCircle}>
             <Icon name={icon} size={64} color={Colors.white} />
           </View>

@@ -1,17 +1,17 @@
-import {ScrollView, StyleSheet} from 'react-native';
-import useLayout from 'hooks/useLayout';
+import {StyleSheet} from 'react-native';
+import ScrollArea from 'common/ScrollArea/ScrollArea';
 import Metrics from 'theme/Metrics';
+import usePagePadding from './usePagePadding';
 
 /** The scrolling content area of a supervisor screen. */
 const Page = ({children}) => {
-  const {pagePadding} = useLayout();
+  const padding = usePagePadding();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <ScrollArea
       style={styles.page}
-      contentContainerStyle={[styles.content, {padding: pagePadding}]}>
+      contentContainerStyle={[styles.content, padding]}>
       {children}
-    </ScrollView>
+    </ScrollArea>
   );
 };
 

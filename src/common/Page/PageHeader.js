@@ -36,10 +36,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: 12,
   },
   leading: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: Metrics.gap,

@@ -46,13 +46,16 @@ const PinRecovery = ({onRecovered, onCancel}) => {
 
   if (step === 'verifyCode') {
     return (
-      <SecretForm
-        renderField={renderCodeField}
-        verifySecret={authenticator.verifyRecoveryCode}
-        rejectionMessage="Wrong recovery code. Try again."
-        onVerified={() => setStep('choosePin')}
-        onCancel={onCancel}
-      />
+      <>
+        <HeadingText>Reset the PIN</HeadingText>
+        <SecretForm
+          renderField={renderCodeField}
+          verifySecret={authenticator.verifyRecoveryCode}
+          rejectionMessage="Wrong recovery code. Try again."
+          onVerified={() => setStep('choosePin')}
+          onCancel={onCancel}
+        />
+      </>
     );
   }
   if (step === 'choosePin') {

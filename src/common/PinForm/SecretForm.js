@@ -42,7 +42,7 @@ const SecretForm = ({
 
   const getFieldError = () => {
     if (lockoutSeconds > 0) {
-      return `Too many wrong attempts. Try again in ${lockoutSeconds} s.`;
+      return `Too many wrong attempts. Try again in ${lockoutSeconds}\u00A0s.`;
     }
     return isRejected ? rejectionMessage : undefined;
   };

@@ -7,7 +7,7 @@ import Metrics from 'theme/Metrics';
 
 /** The illustration of the screens that precede supervisor mode. */
 const BrandPanel = () => (
-  <SafeAreaView edges={['left']} style={styles.panel}>
+  <SafeAreaView edges={['top', 'left', 'bottom']} style={styles.panel}>
     <View aria-hidden style={styles.map}>
       <RouteMap width="100%" height="100%" />
     </View>
@@ -24,10 +24,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: Metrics.gap,
+    paddingVertical: Metrics.smallGap,
     overflow: 'hidden',
     backgroundColor: Colors.navy,
   },
-  map: {width: '78%', height: '44%'},
+  map: {flexShrink: 1, width: '78%', height: '44%'},
   titles: {paddingHorizontal: Metrics.gap},
   name: {color: Colors.white, textAlign: 'center'},
   tagline: {color: Colors.textOnNavy, textAlign: 'center'},

@@ -1,18 +1,19 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import ScrollArea from 'common/ScrollArea/ScrollArea';
 import useLayout from 'hooks/useLayout';
 import Colors from 'theme/Colors';
 import Metrics from 'theme/Metrics';
 
 /** An illustration beside a white pane in which children scroll above footer. */
-const SplitScreen = ({illustration, footer, children}) => {
-  const {isCompact, isPortrait} = useLayout();
-  const padding = isCompact ? 16 : 32;
+const SplitScreen = ({illustration, overflowHint, footer, children}) => {
+  const {isCompact, isNarrow, isPortrait, isShort} = useLayout();
+  const padding = isCompact || isShort ? 16 : 32;
   return (
     <View style={[styles.screen, !isPortrait && styles.landscape]}>
       <View
         style={
-          isCompact || isPortrait
+          isCompact || isNarrow || isPortrait
             ? styles.smallIllustration
             : styles.illustration
         }>
@@ -21,12 +22,11 @@ const SplitScreen = ({illustration, footer, children}) => {
       <SafeAreaView
         edges={isPortrait ? ['bottom'] : ['top', 'right', 'bottom']}
         style={styles.pane}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          persistentScrollbar
+        <ScrollArea
+          overflowHint={overflowHint}
           contentContainerStyle={[styles.content, {padding}]}>
           {children}
-        </ScrollView>
+        </ScrollArea>
         {footer && <View style={[{padding}, styles.footer]}>{footer}</View>}
       </SafeAreaView>
     </View>
@@ -40,7 +40,11 @@ const styles = StyleSheet.create({
   smallIllustration: {flex: 30},
   pane: {flex: 45},
   content: {flexGrow: 1, justifyContent: 'center', gap: Metrics.gap},
-  footer: {paddingTop: Metrics.smallGap},
+  footer: {
+    paddingTop: Metrics.gap,
+    borderTopWidth: 1,
+    borderTopColor: Colors.divider,
+  },
 });
 
 export default SplitScreen;

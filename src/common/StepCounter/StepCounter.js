@@ -8,11 +8,12 @@ import Metrics from 'theme/Metrics';
 /** The counter in the top left corner of the study and recall phases. */
 const StepCounter = ({label}) => {
   const insets = useSafeAreaInsets();
-  const {pagePadding} = useLayout();
+  const {isPortrait, pagePadding} = useLayout();
   return (
     <View
       style={[
         styles.counter,
+        !isPortrait && styles.besideSign,
         {
           top: insets.top + pagePadding,
           left: insets.left + pagePadding,
@@ -34,7 +35,9 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.navy,
     pointerEvents: 'none',
   },
-  label: {color: Colors.white},
+  // Large text wraps instead of covering the landmark's sign.
+  besideSign: {maxWidth: '28%'},
+  label: {color: Colors.white, textAlign: 'center'},
 });
 
 export default StepCounter;

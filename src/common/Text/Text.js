@@ -27,11 +27,11 @@ export const CaptionText = ({style, ...props}) => (
 );
 
 export const ParticipantTitleText = ({style, ...props}) => {
-  const {isCompact} = useLayout();
+  const {isCompact, isShort} = useLayout();
   return (
     <TitleText
       {...props}
-      style={[!isCompact && styles.participantTitle, style]}
+      style={[!isCompact && !isShort && styles.participantTitle, style]}
     />
   );
 };

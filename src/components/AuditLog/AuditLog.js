@@ -17,15 +17,15 @@ const renderTime = entry => (
 );
 
 const COLUMNS = [
-  {title: 'No.', minWidth: 65, renderCell: entry => entry.sequenceNumber},
-  {title: 'When', minWidth: 140, renderCell: renderTime},
+  {title: 'No.', minWidth: 58, renderCell: entry => entry.sequenceNumber},
+  {title: 'When', minWidth: 118, renderCell: renderTime},
   {
     title: 'What',
-    minWidth: 175,
+    minWidth: 130,
     renderCell: entry => AUDIT_ACTION_LABELS[entry.action],
   },
-  {title: 'Record', minWidth: 160, renderCell: describeSubject},
-  {title: 'Detail', minWidth: 180, renderCell: describeChange},
+  {title: 'Record', minWidth: 120, renderCell: describeSubject},
+  {title: 'Detail', minWidth: 130, renderCell: describeChange},
 ];
 
 const AuditLog = ({navigation}) => {

@@ -1,14 +1,30 @@
+import {View} from 'react-native';
 import Button from 'common/Button/Button';
+import Icon from 'common/Icon/Icon';
 import SplitScreen from 'common/SplitScreen/SplitScreen';
-import {ParticipantText, ParticipantTitleText} from 'common/Text/Text';
+import {
+  BodyText,
+  ParticipantText,
+  ParticipantTitleText,
+} from 'common/Text/Text';
 import {getContent} from './content';
 import Illustration from './Illustration';
+import styles from './styles';
+
+// Continue is always visible, so nothing else shows that large text goes on below.
+const ScrollHint = () => (
+  <View aria-hidden style={styles.scrollHint}>
+    <Icon name="arrow_up" />
+    <BodyText>Swipe up to read more</BodyText>
+  </View>
+);
 
 const Instructions = ({session, onContinue}) => {
   const {title, paragraphs, note, turn, panels} = getContent(session);
   return (
     <SplitScreen
       illustration={<Illustration panels={panels} turn={turn} />}
+      overflowHint={<ScrollHint />}
       footer={<Button isLarge label="Continue" onPress={onContinue} />}>
       <ParticipantTitleText>{title}</ParticipantTitleText>
       {paragraphs.map(paragraph => (

@@ -17,6 +17,7 @@ const disc = {
 };
 
 export default StyleSheet.create({
+  scrollHint: {...centredRow, backgroundColor: Colors.infoSurface},
   illustration: {flex: 1, backgroundColor: Colors.navy},
   panelArea: {...centred, flex: 1, overflow: 'hidden', pointerEvents: 'none'},
   row: {flexDirection: 'row'},

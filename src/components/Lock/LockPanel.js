@@ -2,7 +2,7 @@ import Notice from 'common/Notice/Notice';
 import PinForm from 'common/PinForm/PinForm';
 import BrandPanel from 'common/SplitScreen/BrandPanel';
 import SplitScreen from 'common/SplitScreen/SplitScreen';
-import {BodyText, TitleText} from 'common/Text/Text';
+import {TitleText} from 'common/Text/Text';
 import useBackButton from 'hooks/useBackButton';
 
 const LockPanel = ({isSessionInterrupted = false, onUnlock}) => {
@@ -16,8 +16,11 @@ const LockPanel = ({isSessionInterrupted = false, onUnlock}) => {
           message="Session interrupted. A new session is required."
         />
       )}
-      <BodyText>Enter the supervisor PIN to continue.</BodyText>
-      <PinForm onVerified={onUnlock} onRecovered={onUnlock} />
+      <PinForm
+        message="Enter the supervisor PIN to continue."
+        onVerified={onUnlock}
+        onRecovered={onUnlock}
+      />
     </SplitScreen>
   );
 };

@@ -28,30 +28,31 @@ const renderStatus = session => (
 );
 
 const COLUMNS = [
-  {title: 'No.', minWidth: 44, renderCell: session => session.evaluationNumber},
+  {title: 'No.', minWidth: 38, renderCell: session => session.evaluationNumber},
   {
     title: 'Date',
-    minWidth: 120,
+    minWidth: 114,
     renderCell: renderDate,
   },
   {
     title: 'Status',
-    minWidth: 175,
+    minWidth: 110,
+    flexGrow: 600,
     renderCell: renderStatus,
   },
   {
     title: 'Accuracy',
-    minWidth: 85,
+    minWidth: 82,
     renderCell: session => formatPercentage(session.accuracyPct),
   },
   {
     title: 'Median',
-    minWidth: 100,
+    minWidth: 98,
     renderCell: session => formatLatency(session.medianLatencyMs),
   },
   {
     title: 'Errors',
-    minWidth: 60,
+    minWidth: 56,
     renderCell: session => formatInteger(session.cumulativeErrors),
   },
 ];

@@ -1,11 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
 import {ScrollView, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from 'common/Button/Button';
 import Card from 'common/Card/Card';
 import Page from 'common/Page/Page';
 import PageHeader from 'common/Page/PageHeader';
 import QueryStatus from 'common/StatusMessage/QueryStatus';
-import {BodyText} from 'common/Text/Text';
+import {BodyText, HeadingText} from 'common/Text/Text';
 import useLayout from 'hooks/useLayout';
 import useServices from 'hooks/useServices';
 import {
@@ -17,7 +18,7 @@ import EvaluationsCard from './EvaluationsCard';
 import StartActions from './StartActions';
 import styles from './styles';
 import TrainingList from './TrainingList';
-import TrendCards from './TrendCards';
+import TrendCard from './TrendCard';
 import WithdrawalButton from './WithdrawalButton';
 
 const formatSubtitle = ({studyLabel, createdAt}) =>
@@ -28,7 +29,7 @@ const formatSubtitle = ({studyLabel, createdAt}) =>
 const ParticipantDetail = ({navigation, route}) => {
   const {participantId} = route.params;
   const {repository} = useServices();
-  const {isNarrow, isCompact} = useLayout();
+  const {hasPane} = useLayout();
   const query = useQuery({
     queryKey: ['participant', participantId],
     queryFn: () => repository.getParticipantDetail(participantId),
@@ -39,13 +40,18 @@ const ParticipantDetail = ({navigation, route}) => {
     return <QueryStatus query={query} />;
   }
 
-  const hasPane = !isNarrow && !isCompact;
   const openResult = session =>
     navigation.navigate(SCREEN_RESULT_DETAIL, {sessionId: session.id});
   const trainingList = (
-    <TrainingList sessions={participant.sessions} onSessionPress={openResult} />
+    <TrainingList participant={participant} onSessionPress={openResult} />
   );
   const startActions = <StartActions participant={participant} />;
+  const note = participant.note && (
+    <View style={styles.note}>
+      <HeadingText>Note</HeadingText>
+      <BodyText>{participant.note}</BodyText>
+    </View>
+  );
 
   return (
     <View style={styles.columns}>
@@ -64,25 +70,22 @@ const ParticipantDetail = ({navigation, route}) => {
           />
         </PageHeader>
         {!hasPane && <Card>{startActions}</Card>}
+        <TrendCard sessions={participant.sessions} />
         <EvaluationsCard
           sessions={participant.sessions}
           onSessionPress={openResult}
         />
-        <TrendCards sessions={participant.sessions} />
         {!hasPane && <Card>{trainingList}</Card>}
-        {participant.note && (
-          <Card title="Note">
-            <BodyText>{participant.note}</BodyText>
-          </Card>
-        )}
+        {!hasPane && note && <Card>{note}</Card>}
       </Page>
       {hasPane && (
-        <View style={styles.pane}>
+        <SafeAreaView edges={['top', 'bottom']} style={styles.pane}>
           <ScrollView contentContainerStyle={styles.paneContent}>
             {trainingList}
+            {note}
           </ScrollView>
           <View style={styles.paneFooter}>{startActions}</View>
-        </View>
+        </SafeAreaView>
       )}
     </View>
   );

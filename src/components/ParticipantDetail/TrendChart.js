@@ -1,26 +1,35 @@
 import {Fragment} from 'react';
+import {View} from 'react-native';
 import {Circle, Line} from 'react-native-svg';
-import Chart, {ChartText} from 'common/Chart/Chart';
+import Chart from 'common/Chart/Chart';
+import {HeadingText} from 'common/Text/Text';
 import Colors from 'theme/Colors';
-import {formatDate} from 'utils/format';
+import {formatDate, formatDateLines} from 'utils/format';
 
-const DATE_LABEL_WIDTH = 92;
+export const REFERENCE_STROKE = {
+  stroke: Colors.textSecondary,
+  strokeDasharray: '5 5',
+};
+export const PROTOCOL_STROKE = {
+  stroke: Colors.info,
+  strokeWidth: 2,
+  strokeDasharray: '2 4',
+};
 
-const ReferenceLine = ({scale, value, label}) => (
-  <>
+const DATE_LABEL_WIDTH = 52;
+
+const ReferenceLine = ({scale, value}) => {
+  const y = scale.getY(value);
+  return (
     <Line
       x1={scale.left}
       x2={scale.right}
-      y1={scale.getY(value)}
-      y2={scale.getY(value)}
-      stroke={Colors.textSecondary}
-      strokeDasharray="5 5"
+      y1={y}
+      y2={y}
+      {...REFERENCE_STROKE}
     />
-    <ChartText x={scale.right} y={scale.getY(value) + 17} textAnchor="end">
-      {label}
-    </ChartText>
-  </>
-);
+  );
+};
 
 const ProtocolMarker = ({scale, index}) => {
   const x = scale.getX(index - 0.5);
@@ -30,9 +39,7 @@ const ProtocolMarker = ({scale, index}) => {
       x2={x}
       y1={scale.top - 8}
       y2={scale.bottom}
-      stroke={Colors.info}
-      strokeWidth={2}
-      strokeDasharray="2 4"
+      {...PROTOCOL_STROKE}
     />
   );
 };
@@ -44,7 +51,7 @@ const TrendChart = ({
   fieldName,
   formatValue,
   ticks,
-  reference,
+  referenceValue,
 }) => {
   const values = evaluations.map(evaluation => evaluation[fieldName]);
   const hasValue = index => Number.isFinite(values[index]);
@@ -54,7 +61,9 @@ const TrendChart = ({
 
   const renderMarks = scale => (
     <>
-      {reference && <ReferenceLine scale={scale} {...reference} />}
+      {referenceValue !== undefined && (
+        <ReferenceLine scale={scale} value={referenceValue} />
+      )}
       {evaluations.map((evaluation, index) => (
         <Fragment key={evaluation.id}>
           {evaluation.isProtocolChanged && (
@@ -67,14 +76,14 @@ const TrendChart = ({
               x2={scale.getX(index + 1)}
               y2={scale.getY(values[index + 1])}
               stroke={Colors.navy}
-              strokeWidth={3}
+              strokeWidth={2}
             />
           )}
           {hasValue(index) && (
             <Circle
               cx={scale.getX(index)}
               cy={scale.getY(values[index])}
-              r={6}
+              r={Math.min(6, scale.bandWidth / 3)}
               fill={Colors.accent}
             />
           )}
@@ -84,17 +93,20 @@ const TrendChart = ({
   );
 
   return (
-    <Chart
-      description={[`${title}.`, ...evaluations.map(describeEvaluation)].join(
-        ' ',
-      )}
-      categoryLabels={evaluations.map(evaluation =>
-        formatDate(evaluation.startedAt),
-      )}
-      minLabelWidth={DATE_LABEL_WIDTH}
-      ticks={ticks}
-      renderMarks={renderMarks}
-    />
+    <View>
+      <HeadingText>{title}</HeadingText>
+      <Chart
+        description={[`${title}.`, ...evaluations.map(describeEvaluation)].join(
+          ' ',
+        )}
+        categoryLabels={evaluations.map(evaluation =>
+          formatDateLines(evaluation.startedAt),
+        )}
+        labelWidth={DATE_LABEL_WIDTH}
+        ticks={ticks}
+        renderMarks={renderMarks}
+      />
+    </View>
   );
 };
 

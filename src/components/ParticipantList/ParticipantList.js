@@ -75,7 +75,6 @@ const ParticipantList = ({navigation}) => {
           <PageHeader title="Participants">
             <Button label="Add participant" icon="plus" onPress={openForm} />
           </PageHeader>
-          <PhoneNotice />
           <TextField
             label="Search"
             placeholder="Code, study or site"
@@ -85,6 +84,7 @@ const ParticipantList = ({navigation}) => {
             value={searchText}
             onChangeText={setSearchText}
           />
+          <PhoneNotice />
         </>
       }
       emptyState={

@@ -6,7 +6,8 @@ import {MISSING_VALUE} from 'utils/format';
 export const PARTICIPANT_COLUMNS = [
   {
     title: 'Code',
-    minWidth: 130,
+    minWidth: 115,
+    flexGrow: 300,
     renderCell: participant => (
       <>
         <StrongText>{participant.code}</StrongText>
@@ -16,18 +17,19 @@ export const PARTICIPANT_COLUMNS = [
   },
   {
     title: 'Study or site',
-    minWidth: 160,
+    minWidth: 115,
+    flexGrow: 300,
     renderCell: participant => participant.studyLabel ?? MISSING_VALUE,
   },
   {
     title: 'Training',
-    minWidth: 90,
+    minWidth: 75,
     renderCell: participant =>
       `${participant.completedTrainingCount}/${TRAININGS.length}`,
   },
   {
     title: 'Evaluations',
-    minWidth: 115,
+    minWidth: 100,
     renderCell: participant => participant.evaluationCount,
   },
 ];

@@ -27,7 +27,11 @@ const TurnButton = ({turn, isDisabled, turnInput}) => {
       isDisabled={isDisabled}
       onAccessibilityTap={() => turnInput.activateButton(turn)}
       onPress={event => turnInput.handleButtonPress(turn, event)}
-      style={[styles.turnButton, isCompact && styles.compactTurnButton]}>
+      style={[
+        styles.turnButton,
+        isCompact && styles.compactTurnButton,
+        isDisabled && styles.disabledTurnButton,
+      ]}>
       <Icon
         name={ICONS_BY_TURN[turn]}
         size={isNarrow ? 36 : 56}

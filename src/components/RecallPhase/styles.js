@@ -17,6 +17,8 @@ export default StyleSheet.create({
     backgroundColor: Colors.navy,
   },
   compactTurnButton: {height: 64},
+  // A button is disabled while still pressed, and must not swallow the release.
+  disabledTurnButton: {pointerEvents: 'none'},
   turnLabel: {color: Colors.white, userSelect: 'none'},
   wideTurnLabel: {fontSize: 32},
   sceneOverlay: {

@@ -1,6 +1,8 @@
 import {Rect} from 'react-native-svg';
 import Chart, {ChartText} from 'common/Chart/Chart';
 import {createLatencyTicks} from 'common/Chart/latencyTicks';
+import {CaptionText} from 'common/Text/Text';
+import useLayout from 'hooks/useLayout';
 import Colors from 'theme/Colors';
 import {formatLatency} from 'utils/format';
 
@@ -14,7 +16,8 @@ const describeResponse = ({junctionIndex, chosen, correct, latencyMs}) => {
   return `Step ${junctionIndex}: ${outcome}.`;
 };
 
-const LatencyBar = ({response, scale}) => {
+const LatencyBar = ({response, scale, isAbbreviated}) => {
+  const errorLabel = response.chosen === 'timeout' ? 'Timeout' : 'Wrong';
   const x = scale.getX(response.junctionIndex - 1);
   const y = scale.getY(response.latencyMs ?? 0);
   const barWidth = Math.min(MAX_BAR_WIDTH, scale.bandWidth * 0.6);
@@ -29,11 +32,8 @@ const LatencyBar = ({response, scale}) => {
         fill={response.correct ? Colors.navy : Colors.danger}
       />
       {!response.correct && (
-        <ChartText
-          x={x}
-          y={y - 8}
-          fontSize={Math.min(13, scale.bandWidth / 4.5)}>
-          {response.chosen === 'timeout' ? 'Timeout' : 'Wrong'}
+        <ChartText x={x} y={y - 8}>
+          {isAbbreviated ? errorLabel[0] : errorLabel}
         </ChartText>
       )}
     </>
@@ -41,24 +41,35 @@ const LatencyBar = ({response, scale}) => {
 };
 
 const LatencyChart = ({steps}) => {
+  const {isNarrow} = useLayout();
   const firstResponses = steps.flatMap(step => step.responses.slice(0, 1));
   const renderBars = scale =>
     firstResponses.map(response => (
-      <LatencyBar key={response.id} response={response} scale={scale} />
+      <LatencyBar
+        key={response.id}
+        response={response}
+        scale={scale}
+        isAbbreviated={isNarrow}
+      />
     ));
 
   return (
-    <Chart
-      description={[
-        'Latency chart.',
-        ...firstResponses.map(describeResponse),
-      ].join(' ')}
-      categoryLabels={steps.map(step => String(step.index))}
-      ticks={createLatencyTicks(
-        firstResponses.map(response => response.latencyMs ?? 0),
+    <>
+      <Chart
+        description={[
+          'Latency chart.',
+          ...firstResponses.map(describeResponse),
+        ].join(' ')}
+        categoryLabels={steps.map(step => [String(step.index)])}
+        ticks={createLatencyTicks(
+          firstResponses.map(response => response.latencyMs ?? 0),
+        )}
+        renderMarks={renderBars}
+      />
+      {isNarrow && firstResponses.some(response => !response.correct) && (
+        <CaptionText>W: wrong turn. T: timeout.</CaptionText>
       )}
-      renderMarks={renderBars}
-    />
+    </>
   );
 };
 

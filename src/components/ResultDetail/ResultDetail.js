@@ -44,10 +44,10 @@ const ResultDetail = ({route}) => {
       <View style={styles.summaryContainer}>
         <View ref={summaryRef} collapsable={false} style={styles.summary}>
           <ScoreTiles session={session} />
-          <Card title="First-response latency by step">
+          <Card title="First-response latency by step" style={styles.chartCard}>
             <LatencyChart steps={steps} />
           </Card>
-          <Card>
+          <Card title="Responses by step">
             <StepTable steps={steps} />
           </Card>
           <SessionDetailsCard session={session} />

@@ -1,5 +1,5 @@
-import {View} from 'react-native';
 import Card from 'common/Card/Card';
+import Grid from 'common/Grid/Grid';
 import Notice from 'common/Notice/Notice';
 import {CaptionText, StrongText} from 'common/Text/Text';
 import {formatLatency, formatPercentage} from 'utils/format';
@@ -14,7 +14,7 @@ const ScoreTile = ({label, value}) => (
 
 const ScoreTiles = ({session}) =>
   session.status === 'completed' ? (
-    <View style={styles.wrappingRow}>
+    <Grid isLastRowStretched minColumnWidth={180}>
       <ScoreTile
         label={`Accuracy (${session.firstTryCorrect} of ${session.junctionCount})`}
         value={formatPercentage(session.accuracyPct)}
@@ -29,7 +29,7 @@ const ScoreTiles = ({session}) =>
       />
       <ScoreTile label="Cumulative errors" value={session.cumulativeErrors} />
       <ScoreTile label="Timeouts" value={session.timeouts} />
-    </View>
+    </Grid>
   ) : (
     <Notice
       tone="warning"

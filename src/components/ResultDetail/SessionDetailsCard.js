@@ -4,15 +4,13 @@ import Badge from 'common/Badge/Badge';
 import InvalidBadge from 'common/Badge/InvalidBadge';
 import SessionStatusBadge from 'common/Badge/SessionStatusBadge';
 import Card from 'common/Card/Card';
+import Grid from 'common/Grid/Grid';
 import {BodyText, CaptionText} from 'common/Text/Text';
 import {formatDateTime, formatProtocol, formatSessionName} from 'utils/format';
 import styles from './styles';
 
 const Detail = ({label, value, children}) => (
-  <View
-    accessible
-    aria-label={children ? undefined : `${label}: ${value}`}
-    style={styles.detail}>
+  <View accessible aria-label={children ? undefined : `${label}: ${value}`}>
     <CaptionText>{label}</CaptionText>
     <View style={styles.marks}>{children ?? <BodyText>{value}</BodyText>}</View>
   </View>
@@ -21,7 +19,7 @@ const Detail = ({label, value, children}) => (
 /** Repeats the page header's facts, because the summary image does not include the header. */
 const SessionDetailsCard = ({session}) => (
   <Card title="Session details">
-    <View style={styles.wrappingRow}>
+    <Grid minColumnWidth={170}>
       <Detail label="Participant" value={session.participant.code} />
       <Detail label="Session" value={formatSessionName(session)} />
       {session.visitLabel && (
@@ -45,7 +43,7 @@ const SessionDetailsCard = ({session}) => (
       {session.isGateOverridden && (
         <Detail label="Training" value="Overridden with PIN" />
       )}
-    </View>
+    </Grid>
     <CaptionText>{`TenTurns ${session.appVersion} · For research use only. Not a diagnosis.`}</CaptionText>
   </Card>
 );

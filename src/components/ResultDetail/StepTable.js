@@ -5,7 +5,7 @@ import Badge from 'common/Badge/Badge';
 import DataTable from 'common/DataTable/DataTable';
 import Icon from 'common/Icon/Icon';
 import {BodyText} from 'common/Text/Text';
-import {formatLatency, MISSING_VALUE} from 'utils/format';
+import {formatLatency, MISSING_VALUE, SEPARATOR} from 'utils/format';
 import styles from './styles';
 
 const ResponseBadge = ({response}) => {
@@ -55,19 +55,30 @@ const renderResponses = ({responses}) =>
   );
 
 const formatLatencies = ({responses}) =>
-  responses.map(response => formatLatency(response.latencyMs)).join(' · ') ||
-  MISSING_VALUE;
+  responses
+    .map(response => formatLatency(response.latencyMs))
+    .join(SEPARATOR) || MISSING_VALUE;
 
 const COLUMNS = [
-  {title: 'Step', minWidth: 50, renderCell: step => step.index},
-  {title: 'Landmark', minWidth: 185, renderCell: renderLandmark},
+  {title: 'Step', minWidth: 46, renderCell: step => step.index},
+  {title: 'Landmark', minWidth: 180, renderCell: renderLandmark},
   {
     title: 'Correct turn',
-    minWidth: 105,
+    minWidth: 100,
     renderCell: step => TURN_LABELS[step.correctTurn],
   },
-  {title: 'Responses', minWidth: 210, renderCell: renderResponses},
-  {title: 'Latencies', minWidth: 200, renderCell: formatLatencies},
+  {
+    title: 'Responses',
+    minWidth: 135,
+    flexGrow: 600,
+    renderCell: renderResponses,
+  },
+  {
+    title: 'Latencies',
+    minWidth: 115,
+    flexGrow: 600,
+    renderCell: formatLatencies,
+  },
 ];
 
 const StepTable = ({steps}) => (

@@ -38,9 +38,7 @@ const SupervisorLayout = ({state, navigation, children}) => {
               navigation={navigation}
               onLock={lockScreens}
             />
-            <SafeAreaView
-              edges={['top', 'right', 'bottom']}
-              style={styles.container}>
+            <SafeAreaView edges={['right']} style={styles.container}>
               <UnsavedProgressNotice />
               {children}
             </SafeAreaView>

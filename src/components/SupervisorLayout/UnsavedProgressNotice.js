@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
-import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from 'common/Button/Button';
 import Notice from 'common/Notice/Notice';
 import useAction from 'hooks/useAction';
@@ -30,7 +30,7 @@ const UnsavedProgressNotice = () => {
 
   return (
     hasUnsavedProgress && (
-      <View style={styles.banner}>
+      <SafeAreaView edges={['top']} style={styles.banner}>
         <Notice
           tone="danger"
           message="The end of the last session is not saved yet. Free some storage without closing TenTurns."
@@ -38,7 +38,7 @@ const UnsavedProgressNotice = () => {
             <Button label="Save now" isBusy={isBusy} onPress={runAction} />
           }
         />
-      </View>
+      </SafeAreaView>
     )
   );
 };
