@@ -18,6 +18,8 @@ const baseProject = {
 module.exports = {
   // The first render in a file includes transforming React Native.
   testTimeout: 60000,
+  // Jest's default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   projects: [
     {
       ...baseProject,

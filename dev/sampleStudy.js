@@ -35,6 +35,7 @@ export const createSampleStudy = async options => {
   await addVisit('Baseline', [firstId, secondId, withdrawnId]);
 
   await addEvaluation(firstId, {interruptedJunctionIndex: 4});
+  await repository.acknowledgeInterruption();
   await repository.deleteSession(await addEvaluation(withdrawnId));
   await repository.saveWithdrawal(withdrawnId, true);
   await addVisit('Month 3', [firstId, secondId]);

@@ -76,9 +76,10 @@ const VERSION_1 = [
     correct_turn TEXT NOT NULL CHECK (correct_turn IN ('left', 'straight', 'right')),
     PRIMARY KEY (session_id, junction_index)
   ) WITHOUT ROWID`,
+  // id is only exported. No query reads it, so the largest table has no index on it.
   `CREATE TABLE responses (
     sequence INTEGER PRIMARY KEY,
-    id TEXT NOT NULL UNIQUE,
+    id TEXT NOT NULL,
     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     junction_index INTEGER NOT NULL,
     attempt INTEGER NOT NULL,

@@ -5,7 +5,7 @@ export const MISSING_VALUE = '—';
 
 // No-break spaces keep a value with its unit, and a dot at the end of its line.
 export const SEPARATOR = '\u00A0· ';
-const preventWrapping = text => text.replaceAll(' ', '\u00A0');
+export const preventWrapping = text => text.replaceAll(' ', '\u00A0');
 
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 
@@ -29,14 +29,10 @@ export const formatInteger = value =>
   Number.isFinite(value) ? integerFormat.format(value) : MISSING_VALUE;
 
 export const formatLatency = latencyMs =>
-  Number.isFinite(latencyMs)
-    ? preventWrapping(`${formatInteger(latencyMs)} ms`)
-    : MISSING_VALUE;
+  Number.isFinite(latencyMs) ? `${formatInteger(latencyMs)} ms` : MISSING_VALUE;
 
 export const formatPercentage = percentage =>
-  Number.isFinite(percentage)
-    ? preventWrapping(`${percentage.toFixed(1)} %`)
-    : MISSING_VALUE;
+  Number.isFinite(percentage) ? `${percentage.toFixed(1)} %` : MISSING_VALUE;
 
 export const formatSeconds = durationMs =>
   preventWrapping(`${durationMs / 1000} s`);

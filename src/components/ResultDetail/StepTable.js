@@ -5,7 +5,12 @@ import Badge from 'common/Badge/Badge';
 import DataTable from 'common/DataTable/DataTable';
 import Icon from 'common/Icon/Icon';
 import {BodyText} from 'common/Text/Text';
-import {formatLatency, MISSING_VALUE, SEPARATOR} from 'utils/format';
+import {
+  formatLatency,
+  MISSING_VALUE,
+  preventWrapping,
+  SEPARATOR,
+} from 'utils/format';
 import styles from './styles';
 
 const ResponseBadge = ({response}) => {
@@ -56,7 +61,7 @@ const renderResponses = ({responses}) =>
 
 const formatLatencies = ({responses}) =>
   responses
-    .map(response => formatLatency(response.latencyMs))
+    .map(response => preventWrapping(formatLatency(response.latencyMs)))
     .join(SEPARATOR) || MISSING_VALUE;
 
 const COLUMNS = [
