@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import {createOptionalTextSchema} from 'utils/validation';
 
+export const MAX_CODE_LENGTH = 20;
+
 export const participantSchema = v.object({
   code: v.pipe(
     v.string(),
@@ -10,7 +12,7 @@ export const participantSchema = v.object({
       /^[A-Za-z0-9-]+$/,
       'Use only letters (A to Z), digits and hyphens.',
     ),
-    v.maxLength(20, 'Use at most 20 characters.'),
+    v.maxLength(MAX_CODE_LENGTH, `Use at most ${MAX_CODE_LENGTH} characters.`),
   ),
   studyLabel: createOptionalTextSchema(60, 'Use at most 60 characters.'),
   note: createOptionalTextSchema(2000, 'Use at most 2,000 characters.'),

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+export const MAX_RETRY_CAP = 5;
+
 const createRangeSchema = (min, max, message) =>
   v.pipe(
     v.number(message),
@@ -20,7 +22,11 @@ export const protocolSchema = v.object({
     60000,
     'Enter a time from 3 to 60 seconds.',
   ),
-  retryCap: createRangeSchema(1, 5, 'Enter a whole number from 1 to 5.'),
+  retryCap: createRangeSchema(
+    1,
+    MAX_RETRY_CAP,
+    `Enter a whole number from 1 to ${MAX_RETRY_CAP}.`,
+  ),
 });
 
 export const DEFAULT_PROTOCOL = {

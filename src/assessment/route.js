@@ -5,6 +5,7 @@ import {TURNS} from './turns';
 export const ROUTE_VERSION = 1;
 
 export const JUNCTION_COUNTS = [4, 6, 10];
+export const MAX_JUNCTION_COUNT = Math.max(...JUNCTION_COUNTS);
 
 const MAX_RUN_LENGTH = 3;
 

@@ -7,6 +7,10 @@ const calculateMedian = values => {
   return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
 };
 
+/** Rounds to one decimal place. */
+const calculatePercentage = (count, totalCount) =>
+  Math.round((count * 1000) / totalCount) / 10;
+
 /**
  * Scores the responses of a completed session. Latencies are those of first
  * attempts, right or wrong, and are null when every first attempt timed out.
@@ -23,7 +27,7 @@ export const calculateScore = (responses, junctionCount) => {
 
   return {
     firstTryCorrect,
-    accuracyPct: Math.round((firstTryCorrect * 1000) / junctionCount) / 10,
+    accuracyPct: calculatePercentage(firstTryCorrect, junctionCount),
     meanLatencyMs: hasLatencies ? Math.round(calculateMean(latencies)) : null,
     medianLatencyMs: hasLatencies
       ? Math.round(calculateMedian(latencies))

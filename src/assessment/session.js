@@ -11,6 +11,9 @@ export const SESSION_STATUSES = [
   'aborted',
 ];
 
+export const isFinalStatus = status =>
+  status === 'completed' || status === 'aborted';
+
 export const ABORT_REASON_LABELS = {
   interrupted: 'interrupted',
   supervisor_exit: 'by supervisor',

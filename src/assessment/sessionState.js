@@ -1,3 +1,4 @@
+import {isFinalStatus} from './session';
 import {hasReminder} from './training';
 
 const RECALL_NOTICE_MS = 2000;
@@ -42,9 +43,7 @@ export const isPaused = state =>
 export const isSaved = state => state.progress === state.savedProgress;
 
 export const isInProgress = ({progress}) =>
-  progress !== null &&
-  progress.status !== 'completed' &&
-  progress.status !== 'aborted';
+  progress !== null && !isFinalStatus(progress.status);
 
 export const getJunction = state =>
   state.session.junctions[state.junctionIndex - 1];

@@ -27,7 +27,7 @@ export const createLockout = ({repository, clock}) => {
   };
 
   const loadCounter = async settings => {
-    // Memory is ahead of the database if the root remounts after failed writes.
+    // The stored count is stale if the root remounts after failed writes.
     failedAttemptCount = Math.max(
       failedAttemptCount,
       settings.failedAttemptCount,

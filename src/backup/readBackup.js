@@ -79,6 +79,7 @@ export const pickBackup = async (
       return null;
     }
     checkByteCount(file.byteCount);
+    // Reading and validation each report half of the progress.
     const text = await file.readText(fraction => onProgress?.(fraction / 2));
     return await parseBackup(clock, text, fraction =>
       onProgress?.((1 + fraction) / 2),

@@ -22,7 +22,7 @@ const MAX_COUNT = 2 ** 31 - 1;
 
 const uuid = v.pipe(v.string(), v.uuid());
 const timestamp = v.pipe(v.string(), v.check(isTimestamp, 'Invalid timestamp'));
-// Counts are the most frequent field, and a pipe of four actions takes three times as long.
+// Counts are the most frequent field, and the equivalent v.pipe is three times as slow.
 const count = v.custom(
   value => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT,
   issue =>

@@ -29,9 +29,12 @@ const hasConsecutiveResponses = session => {
     ) {
       return false;
     }
-    const isJunctionFinished = response.correct || attempt === session.retryCap;
-    junctionIndex += isJunctionFinished ? 1 : 0;
-    attempt = isJunctionFinished ? 1 : attempt + 1;
+    if (response.correct || attempt === session.retryCap) {
+      junctionIndex += 1;
+      attempt = 1;
+    } else {
+      attempt += 1;
+    }
   }
   const isRouteFinished = junctionIndex > session.junctionCount;
   return isRouteFinished === (session.status === 'completed');

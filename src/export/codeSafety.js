@@ -1,3 +1,5 @@
+import {MAX_CODE_LENGTH} from 'assessment/participant';
+
 const MONTH =
   '(JAN(UARY)?|FEB(RUARY)?|MAR(CH)?|APR(IL)?|MAY|JUNE?|JULY?|AUG(UST)?|SEP(T(EMBER)?)?|OCT(OBER)?|NOV(EMBER)?|DEC(EMBER)?)';
 
@@ -14,12 +16,16 @@ const ALTERED_CODE_PATTERNS = [
   /^-/,
 ];
 
-const MAX_SUFFIX_LENGTH = 18;
+const SAFE_PREFIX = 'P-';
+const MAX_SUFFIX_LENGTH = MAX_CODE_LENGTH - SAFE_PREFIX.length;
+const DEFAULT_SUFFIX = '001';
 
-/** Returns a safer form of code if Excel or R would alter it, and otherwise null. */
+/** Returns a safer form of the code in text if Excel or R would alter it, and otherwise null. */
 export const suggestSaferCode = text => {
   const code = text.trim();
-  return ALTERED_CODE_PATTERNS.some(pattern => pattern.test(code))
-    ? `P-${code.replace(/^-+/, '').slice(-MAX_SUFFIX_LENGTH) || '001'}`
-    : null;
+  if (!ALTERED_CODE_PATTERNS.some(pattern => pattern.test(code))) {
+    return null;
+  }
+  const suffix = code.replace(/^-+/, '').slice(-MAX_SUFFIX_LENGTH);
+  return SAFE_PREFIX + (suffix || DEFAULT_SUFFIX);
 };

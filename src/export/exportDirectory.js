@@ -1,6 +1,14 @@
 import {format} from 'date-fns/format';
 import {createUuid} from 'utils/uuid';
 
+const RANDOM_SUFFIX_LENGTH = 6;
+
+const createExportId = (clock, random) => {
+  const dateTime = format(clock.getDate(), 'yyyyMMdd-HHmmss');
+  const randomSuffix = createUuid(random).slice(0, RANDOM_SUFFIX_LENGTH);
+  return `${dateTime}-${randomSuffix}`;
+};
+
 const getExportRoot = files => `${files.cacheDirectory}/exports`;
 
 /** A picked file is copied here, so that purgeExports also removes a copy left by a crash. */
@@ -8,7 +16,7 @@ export const getImportDirectory = files => `${getExportRoot(files)}/import`;
 
 /**
  * Removes every exported file. A receiving app may read a file long after the
- * share sheet closes, so this runs only at launch and after a deletion.
+ * share sheet closes, so this runs only at launch and before a deletion.
  */
 export const purgeExports = files =>
   files.removeDirectory(getExportRoot(files));
@@ -22,7 +30,7 @@ export const writeExport = async (
   subject,
   writeFiles,
 ) => {
-  const exportId = `${format(clock.getDate(), 'yyyyMMdd-HHmmss')}-${createUuid(random).slice(0, 6)}`;
+  const exportId = createExportId(clock, random);
   const exportDirectory = `${getExportRoot(files)}/${exportId}`;
   try {
     await files.createDirectory(exportDirectory);

@@ -15,7 +15,7 @@ const useAction = action => {
   // Going back would look like cancelling an action that still completes.
   useBackButton({isEnabled: isBusy});
 
-  const runAction = async (...args) => {
+  const runAction = async () => {
     if (isPendingRef.current) {
       return;
     }
@@ -23,7 +23,7 @@ const useAction = action => {
     setIsBusy(true);
     setError(null);
     try {
-      await action(...args);
+      await action();
     } catch (actionError) {
       setError(actionError);
     } finally {

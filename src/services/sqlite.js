@@ -29,6 +29,7 @@ const callWithTimeout = startCall =>
   });
 
 export const openConnection = async () => {
+  // openDatabase mutates its options, so it receives a copy.
   const database = await callWithTimeout((onSuccess, onError) =>
     SQLite.openDatabase({...DATABASE_OPTIONS}, onSuccess, onError),
   );

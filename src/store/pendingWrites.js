@@ -1,4 +1,4 @@
-// Aborting a session first would close it to its unsaved progress.
+// The order matters: saveProgress ignores a session that is already aborted.
 const closeSessions = async repository => {
   await repository.retryUnsavedProgress();
   await repository.abortUnfinishedSessions();
@@ -6,7 +6,7 @@ const closeSessions = async repository => {
 
 /**
  * Runs the writes that a termination or full storage left undone. It must not be
- * called during a session. It never rejects: what fails is still due next time.
+ * called during a session. It never rejects: the next call retries a failed write.
  */
 export const runPendingWrites = async repository => {
   await Promise.allSettled([

@@ -4,6 +4,7 @@
 import {splitIntoBatches} from 'utils/batches';
 import {toCamelCase, toSnakeCase} from 'utils/names';
 
+// SQLite's default limit per statement before version 3.32.
 const MAX_PARAMETER_COUNT = 999;
 
 const isBooleanColumn = columnName =>

@@ -9,7 +9,7 @@ import * as participants from './participants';
 import {runPendingWrites} from './pendingWrites';
 import {createProgressOutbox} from './progressOutbox';
 import * as restore from './restore';
-import * as sessionMarks from './sessionMarks';
+import * as sessionAnnotations from './sessionAnnotations';
 import * as sessionProgress from './sessionProgress';
 import * as sessionQueries from './sessionQueries';
 import {saveSession} from './sessionStart';
@@ -18,7 +18,8 @@ import {runTransaction} from './transaction';
 
 /**
  * Creates the app's only interface to the database. Each write is one
- * transaction, and rejects with StorageError or ValidationError.
+ * transaction. A database failure rejects with StorageError, and invalid form
+ * input with ValidationError.
  *
  * appInfo is the {appVersion, platform, osVersion} stored with each session.
  */
@@ -40,14 +41,15 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     });
 
   // Listeners also run after a failure, because a commit can take effect and still time out.
-  const notifyAfter =
+  const notifyListenersAfter =
     write =>
     (...args) =>
       write(...args).finally(() =>
         writeListeners.forEach(listener => listener()),
       );
 
-  const bindWrite = operation => notifyAfter(bindTransaction(operation));
+  const bindWrite = operation =>
+    notifyListenersAfter(bindTransaction(operation));
 
   const outbox = createProgressOutbox(
     bindTransaction(sessionProgress.saveProgress),
@@ -82,12 +84,12 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     saveSession: bindWrite(saveSession),
     appendResponse: bindWrite(sessionProgress.appendResponse),
     saveScore: bindWrite(sessionProgress.saveScore),
-    saveProgress: notifyAfter(outbox.saveProgress),
-    retryUnsavedProgress: notifyAfter(outbox.retryUnsavedProgress),
+    saveProgress: notifyListenersAfter(outbox.saveProgress),
+    retryUnsavedProgress: notifyListenersAfter(outbox.retryUnsavedProgress),
     hasUnsavedProgress: outbox.hasUnsavedProgress,
     acknowledgeInterruption: bindWrite(sessionProgress.acknowledgeInterruption),
-    saveInvalidReason: bindWrite(sessionMarks.saveInvalidReason),
-    saveVisitLabel: bindWrite(sessionMarks.saveVisitLabel),
+    saveInvalidReason: bindWrite(sessionAnnotations.saveInvalidReason),
+    saveVisitLabel: bindWrite(sessionAnnotations.saveVisitLabel),
     abortUnfinishedSessions: bindWrite(sessionProgress.abortUnfinishedSessions),
 
     listAuditEntries: bindConnection(listAuditEntries),

@@ -1,3 +1,4 @@
+import {isFinalStatus} from 'assessment/session';
 import {createUuid} from 'utils/uuid';
 import {appendSessionAuditEntry} from './auditLog';
 import {
@@ -32,7 +33,7 @@ export const saveScore = (transaction, sessionId, score) =>
   insertRecord(transaction, 'scores', {sessionId, ...score});
 
 /**
- * Brings an unfinished session up to progress: the responses not yet stored, the
+ * Updates an unfinished session to progress: the responses not yet stored, the
  * score and the status. It is idempotent, so a retry stores each response once.
  */
 export const saveProgress = async (transaction, progress) => {
@@ -54,12 +55,11 @@ export const saveProgress = async (transaction, progress) => {
   if (score) {
     await saveScore(transaction, sessionId, score);
   }
-  const hasEnded = status === 'completed' || status === 'aborted';
   await updateRecord(transaction, 'sessions', sessionId, {
     status,
     abortReason,
     pauseCount,
-    endedAt: hasEnded ? transaction.timestamp : null,
+    endedAt: isFinalStatus(status) ? transaction.timestamp : null,
   });
   if (status === 'aborted') {
     await recordAbort(transaction, storedSession, abortReason);
@@ -81,7 +81,7 @@ export const abortUnfinishedSessions = async transaction => {
   }
 };
 
-/** Resolves to the interrupted session that no supervisor has been told of, or null. */
+/** Resolves to the {participantId} of an unacknowledged interrupted session, or null. */
 export const getInterruptedSession = connection =>
   selectRecord(
     connection,

@@ -9,7 +9,7 @@ const SELECT_SESSIONS = `SELECT sessions.*, ${SCORE_COLUMNS}
   FROM sessions LEFT JOIN scores ON scores.session_id = sessions.id`;
 
 /** Lists a participant's sessions with their score fields, oldest first. */
-export const listSessions = (connection, participantId) =>
+const listSessions = (connection, participantId) =>
   selectRecords(
     connection,
     `${SELECT_SESSIONS} WHERE participant_id = ? ORDER BY sequence`,

@@ -1,6 +1,6 @@
 const PLOT_HEIGHT = 140;
 
-// These make room for text, so they follow the font scale.
+// These reserve space for text, so they are multiplied by fontScale.
 const LINE_HEIGHT = 17;
 const TOP_MARGIN = 22;
 const LEFT_MARGIN = 46;

@@ -7,7 +7,7 @@ import {CELL_PADDING} from './styles';
 /**
  * isStacked is true when the view that receives onLayout is narrower than the
  * columns need. Each row then wraps its cells and labels them itself.
- * trailingWidth is the room that a row's disclosure icon and action take.
+ * trailingWidth is the width of a row's disclosure icon and action.
  */
 const useTableLayout = ({columns, isPressable, hasAction = false}) => {
   const {fontScale} = useWindowDimensions();

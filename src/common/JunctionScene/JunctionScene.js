@@ -1,8 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import LandmarkSign from './LandmarkSign';
-import Layer from './Layer';
-import {ARROW_LAYERS_BY_TURN} from './layers';
 import RestingStreet from './RestingStreet';
 import styles from './styles';
 import useViewport from './useViewport';
@@ -21,10 +19,7 @@ const JunctionScene = ({landmarkId, turn}) => {
       style={styles.scene}>
       {viewport && (
         <View aria-hidden style={styles.picturePlane}>
-          <RestingStreet viewport={viewport} />
-          {turn && (
-            <Layer layer={ARROW_LAYERS_BY_TURN[turn]} viewport={viewport} />
-          )}
+          <RestingStreet viewport={viewport} turn={turn} />
         </View>
       )}
       {landmarkId && <LandmarkSign landmarkId={landmarkId} turn={turn} />}

@@ -6,6 +6,9 @@ import Sign from './Sign';
 import styles from './styles';
 import TurnPlate from './TurnPlate';
 
+// The picture's size as a fraction of the window's shorter side.
+const PICTURE_SIZE_FRACTION = 0.21;
+
 /**
  * The landmark and the turn label, above the vanishing point. Sizes follow the
  * window, so they are final in the first commit and equal in study and recall.
@@ -14,8 +17,11 @@ const LandmarkSign = ({landmarkId, turn}) => {
   const {width, height} = useWindowDimensions();
   const {isCompact} = useLayout();
   const {label, iconKey} = getLandmark(landmarkId);
-  const pictureSize = Math.round(Math.min(width, height) * 0.21);
-  const fontSize = Math.max(Math.round(pictureSize / 5), isCompact ? 18 : 24);
+  const pictureSize = Math.round(
+    Math.min(width, height) * PICTURE_SIZE_FRACTION,
+  );
+  const minFontSize = isCompact ? 18 : 24;
+  const fontSize = Math.max(Math.round(pictureSize / 5), minFontSize);
 
   return (
     <View style={styles.signColumn}>

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import Layer from './Layer';
 import {
+  ARROW_LAYERS_BY_TURN,
   BACKDROP_LAYER,
   DISTANT_STREET_LAYER,
   HAZE_LAYER,
@@ -15,9 +16,14 @@ const RESTING_LAYERS = [
   HAZE_LAYER,
 ];
 
-const RestingStreet = ({viewport}) =>
-  RESTING_LAYERS.map((layer, index) => (
-    <Layer key={index} layer={layer} viewport={viewport} />
-  ));
+/** The street with the camera at rest. turn adds the road arrow. */
+const RestingStreet = ({viewport, turn}) => (
+  <>
+    {RESTING_LAYERS.map((layer, index) => (
+      <Layer key={index} layer={layer} viewport={viewport} />
+    ))}
+    {turn && <Layer layer={ARROW_LAYERS_BY_TURN[turn]} viewport={viewport} />}
+  </>
+);
 
 export default memo(RestingStreet);

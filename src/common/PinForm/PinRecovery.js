@@ -35,7 +35,7 @@ const PinRecovery = ({onRecovered, onCancel}) => {
   const newPin = useNewPin();
   const recoveryCode = useNewRecoveryCode();
 
-  // Left open after its first step, this form would admit anyone.
+  // The steps after verifyCode need no secret, so they must not stay open unattended.
   const recordActivity = useInactivityTimeout(onCancel, step !== 'verifyCode');
 
   const {runAction, isBusy, error} = useAction(async () => {

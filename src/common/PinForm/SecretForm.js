@@ -27,7 +27,7 @@ const SecretForm = ({
   const secret = text.trim();
   const canSubmit = secret !== '' && lockoutSeconds === 0;
 
-  // A secret that is typed and left would admit anyone who presses Confirm.
+  // An unsubmitted secret is cleared, or anyone could submit it later.
   useInactivityTimeout(() => setText(''), text !== '');
 
   const {runAction, isBusy, error} = useAction(async () => {

@@ -9,10 +9,8 @@ const useLockoutSeconds = () => {
 
   useEffect(() => {
     if (remainingMs > 0) {
-      return clock.setTimer(
-        requestRender,
-        Math.ceil(remainingMs % 1000) || 1000,
-      );
+      const msUntilNextSecond = Math.ceil(remainingMs % 1000) || 1000;
+      return clock.setTimer(requestRender, msUntilNextSecond);
     }
   });
 

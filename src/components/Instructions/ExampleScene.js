@@ -2,8 +2,6 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import DuckPond from 'assets/scenery/examples/duck_pond.svg';
 import Playground from 'assets/scenery/examples/playground.svg';
-import Layer from 'common/JunctionScene/Layer';
-import {ARROW_LAYERS_BY_TURN} from 'common/JunctionScene/layers';
 import {createViewport} from 'common/JunctionScene/projection';
 import RestingStreet from 'common/JunctionScene/RestingStreet';
 import Sign from 'common/JunctionScene/Sign';
@@ -34,10 +32,7 @@ const ExampleScene = ({height, turn, children}) => {
   return (
     <View style={[styles.exampleScene, {height}]}>
       <View style={sceneStyles.picturePlane}>
-        <RestingStreet viewport={viewport} />
-        {turn && (
-          <Layer layer={ARROW_LAYERS_BY_TURN[turn]} viewport={viewport} />
-        )}
+        <RestingStreet viewport={viewport} turn={turn} />
       </View>
       <View style={styles.exampleContent}>{children}</View>
     </View>

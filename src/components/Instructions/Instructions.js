@@ -11,7 +11,7 @@ import {getContent} from './content';
 import Illustration from './Illustration';
 import styles from './styles';
 
-// Continue is always visible, so nothing else shows that large text goes on below.
+// Continue stays visible when the text overflows, so the overflow needs its own cue.
 const ScrollHint = () => (
   <View aria-hidden style={styles.scrollHint}>
     <Icon name="arrow_up" />

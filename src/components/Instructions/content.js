@@ -15,7 +15,12 @@ const TRAINING_CONTENT = [
     title: 'A longer walk',
     note: 'Now there are 6 junctions. You can still tap “Reminder” once.',
     panels: [
-      {kind: 'route', caption: '2 more junctions', count: 6, previousCount: 4},
+      {
+        kind: 'route',
+        caption: '2 more junctions',
+        junctionCount: 6,
+        previousJunctionCount: 4,
+      },
       {kind: 'recall', caption: '“Reminder” works once', reminder: 'pressed'},
     ],
   },
@@ -24,7 +29,12 @@ const TRAINING_CONTENT = [
     note: 'Now there are 10 junctions, and no “Reminder” button.',
     turn: 'right',
     panels: [
-      {kind: 'route', caption: '4 more junctions', count: 10, previousCount: 6},
+      {
+        kind: 'route',
+        caption: '4 more junctions',
+        junctionCount: 10,
+        previousJunctionCount: 6,
+      },
       {kind: 'recall', caption: 'No reminder this time', reminder: 'removed'},
     ],
   },

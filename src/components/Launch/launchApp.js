@@ -2,7 +2,7 @@ import {purgeExports} from 'export/exportDirectory';
 
 /** Opens the database, cleans up after the previous run, and resolves to the access state. */
 export const launchApp = async ({repository, authenticator, files}) => {
-  // This is first because it frees storage. A failure must not block unlocking.
+  // The purge is first because it frees storage. A failure must not block unlocking.
   await Promise.allSettled([purgeExports(files)]);
   await repository.open();
   await repository.runPendingWrites();

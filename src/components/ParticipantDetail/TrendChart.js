@@ -56,8 +56,10 @@ const TrendChart = ({
   const values = evaluations.map(evaluation => evaluation[fieldName]);
   const hasValue = index => Number.isFinite(values[index]);
 
-  const describeEvaluation = evaluation =>
-    `${evaluation.isProtocolChanged ? 'Settings changed. ' : ''}${formatDate(evaluation.startedAt)}: ${formatValue(evaluation[fieldName])}.`;
+  const describeEvaluation = evaluation => {
+    const text = `${formatDate(evaluation.startedAt)}: ${formatValue(evaluation[fieldName])}.`;
+    return evaluation.isProtocolChanged ? `Settings changed. ${text}` : text;
+  };
 
   const renderMarks = scale => (
     <>

@@ -17,7 +17,7 @@ export default StyleSheet.create({
     backgroundColor: Colors.navy,
   },
   compactTurnButton: {height: 64},
-  // A button is disabled while still pressed, and must not swallow the release.
+  // A button is disabled while still pressed, and must not consume the release event.
   disabledTurnButton: {pointerEvents: 'none'},
   turnLabel: {color: Colors.white, userSelect: 'none'},
   wideTurnLabel: {fontSize: 32},

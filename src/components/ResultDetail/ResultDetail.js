@@ -5,7 +5,7 @@ import Card from 'common/Card/Card';
 import Page from 'common/Page/Page';
 import QueryStatus from 'common/StatusMessage/QueryStatus';
 import useServices from 'hooks/useServices';
-import EvaluationMarks from './EvaluationMarks';
+import AnnotationsCard from './AnnotationsCard';
 import LatencyChart from './LatencyChart';
 import ResultHeader from './ResultHeader';
 import ScoreTiles from './ScoreTiles';
@@ -40,7 +40,7 @@ const ResultDetail = ({route}) => {
   return (
     <Page>
       <ResultHeader session={session} summaryRef={summaryRef} />
-      {session.kind === 'evaluation' && <EvaluationMarks session={session} />}
+      {session.kind === 'evaluation' && <AnnotationsCard session={session} />}
       <View style={styles.summaryContainer}>
         <View ref={summaryRef} collapsable={false} style={styles.summary}>
           <ScoreTiles session={session} />

@@ -12,7 +12,9 @@ import styles from './styles';
 const Detail = ({label, value, children}) => (
   <View accessible aria-label={children ? undefined : `${label}: ${value}`}>
     <CaptionText>{label}</CaptionText>
-    <View style={styles.marks}>{children ?? <BodyText>{value}</BodyText>}</View>
+    <View style={styles.valueRow}>
+      {children ?? <BodyText>{value}</BodyText>}
+    </View>
   </View>
 );
 

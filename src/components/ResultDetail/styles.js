@@ -12,7 +12,7 @@ export default StyleSheet.create({
     padding: IMAGE_MARGIN,
     backgroundColor: Colors.page,
   },
-  marksCard: {
+  annotationsCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -21,7 +21,7 @@ export default StyleSheet.create({
     paddingVertical: Metrics.smallGap,
     paddingRight: Metrics.smallGap,
   },
-  marks: {
+  valueRow: {
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

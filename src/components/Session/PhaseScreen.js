@@ -24,7 +24,7 @@ const PhaseScreen = ({state, dispatch, turnInput}) => {
       );
     case 'study':
       return (
-        <View style={styles.untouchable}>
+        <View style={styles.nonInteractive}>
           <StudyPhase
             session={state.session}
             junctionIndex={state.junctionIndex}

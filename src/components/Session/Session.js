@@ -21,8 +21,8 @@ const Session = () => {
   useSessionExit(state);
   useBackButton();
 
-  // The overlay is opaque, so that a pause gives no extra time with the stimulus.
   const hasStorageError = state.saveStatus !== 'ok';
+  // The overlay is opaque, so that a pause gives no extra time with the stimulus.
   const hasOverlay =
     hasStorageError ||
     (isPaused(state) && !UNTIMED_PHASES.includes(state.phase));
@@ -45,7 +45,7 @@ const Session = () => {
           <View
             style={[
               StyleSheet.absoluteFill,
-              !hasStorageError && styles.untouchable,
+              !hasStorageError && styles.nonInteractive,
             ]}>
             {hasStorageError ? (
               <StorageErrorScreen

@@ -8,7 +8,8 @@ const useSessionExit = state => {
 
   useEffect(() => {
     const {participantId} = plan;
-    // After a failed save the repository keeps the progress, so the supervisor can leave to free storage.
+    // After a failed save the repository keeps the progress in memory, so the
+    // supervisor can leave to free storage.
     if (
       state.isExitConfirmed &&
       (isSaved(state) || state.saveStatus === 'failed')

@@ -11,7 +11,7 @@ const containsTouch = (bounds, {pageX, pageY}) =>
   pageY <= bounds.top + bounds.height;
 
 /**
- * Turns every kind of input on the turn buttons into one turnChosen event.
+ * Converts every kind of input on the turn buttons to one turnChosen event.
  *
  * Touches are matched by position on a container that stays mounted, because
  * Android sends each further finger to the view under the first: a resting thumb
@@ -49,8 +49,8 @@ const useTurnInput = dispatch => {
       return false;
     },
 
-    // A press with a position is the release of a touch that was already judged
-    // when it went down. TalkBack's or a keyboard's press has no position.
+    // A press with a position is the release of a touch that observeTouchDown has
+    // already handled. TalkBack's or a keyboard's press has no position.
     handleButtonPress: (turn, {nativeEvent}) => {
       if (!nativeEvent.pageX) {
         activateButton(turn);

@@ -9,6 +9,7 @@ import EraseDialog from './EraseDialog';
 const EraseCard = () => {
   const {openDialog, closeDialog} = useDialog();
 
+  // usePinDialog would close EraseDialog as soon as onVerified had opened it.
   const requestErase = () =>
     openDialog(
       <PinDialog

@@ -8,8 +8,8 @@ import {createPerspectiveScale} from './camera';
 import {SIGN_FADE_IN, SIGN_FADE_OUT} from './keyframes';
 import MovingLayer from './MovingLayer';
 
-// The sign scales as if it were at this depth, beyond the arch that carries it,
-// so that it has 70 % of its size, and is readable, from the start of the approach.
+// The sign scales as if it were at this depth, so that it already has 70 % of its
+// size, and is readable, at the start of the approach.
 const SIGN_DEPTH = 54;
 
 /** The landmark, turn label and road arrow of one junction. */

@@ -9,7 +9,7 @@ import {
 const APPROACH = {start: 0, end: 0.36};
 const STRAIGHT_DEPARTURE = {start: 0.62, end: 1};
 const TURN_DEPARTURE = {start: 0.62, end: 0.86};
-const SWING = {start: 0.7, end: 1};
+const ROTATION = {start: 0.7, end: 1};
 export const SIGN_FADE_IN = {start: 0.02, end: 0.06};
 export const SIGN_FADE_OUT = {start: 0.68, end: 0.74};
 
@@ -70,7 +70,7 @@ export const createKeyframes = turns => {
           getDistanceInJunction(fraction, turns[index - 1], turn),
         heading:
           startHeading +
-          easeDistance(fraction, SWING, {
+          easeDistance(fraction, ROTATION, {
             distance: QUARTER_TURNS_BY_TURN[turn],
           }),
       });

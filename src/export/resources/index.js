@@ -4,8 +4,8 @@ import responses from './responses';
 import summary from './summary';
 
 /**
- * The definitions of the exported files. They yield the CSV headers and rows,
- * datapackage.json and docs/data-dictionary.md.
+ * The definitions of the exported files. They yield the CSV headers and rows and
+ * datapackage.json. A test compares docs/data-dictionary.md with them.
  *
  * A column reads the record field that is its name in camelCase, or `field` if
  * given. `constraints` are those of Frictionless Table Schema. foreignKeys maps a

@@ -1,5 +1,7 @@
 import {LANDMARK_IDS} from 'assessment/landmarks';
 import {MIN_LATENCY_MS} from 'assessment/latency';
+import {MAX_RETRY_CAP} from 'assessment/protocol';
+import {MAX_JUNCTION_COUNT} from 'assessment/route';
 import {TURNS} from 'assessment/turns';
 import {SESSION_KEY_COLUMNS} from './sharedColumns';
 
@@ -19,7 +21,7 @@ export default {
     {
       name: 'junction_index',
       type: 'integer',
-      constraints: {minimum: 1, maximum: 10},
+      constraints: {minimum: 1, maximum: MAX_JUNCTION_COUNT},
       description: 'The position of the junction in the route.',
     },
     {
@@ -38,7 +40,7 @@ export default {
       name: 'attempt_number',
       field: 'attempt',
       type: 'integer',
-      constraints: {minimum: 1, maximum: 5},
+      constraints: {minimum: 1, maximum: MAX_RETRY_CAP},
       description: 'Counts the prompts at this junction, up to retry_cap.',
     },
     {

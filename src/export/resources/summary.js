@@ -1,4 +1,4 @@
-import {JUNCTION_COUNTS} from 'assessment/route';
+import {JUNCTION_COUNTS, MAX_JUNCTION_COUNT} from 'assessment/route';
 import {ABORT_REASON_LABELS, INVALID_REASON_LABELS} from 'assessment/session';
 import {IS_WITHDRAWN_COLUMN, SESSION_KEY_COLUMNS} from './sharedColumns';
 
@@ -7,7 +7,7 @@ const SCORE_COLUMNS = [
     name: 'first_try_correct_count',
     field: 'firstTryCorrect',
     type: 'integer',
-    constraints: {minimum: 0, maximum: 10},
+    constraints: {minimum: 0, maximum: MAX_JUNCTION_COUNT},
     description: 'Junctions answered correctly at the first attempt.',
   },
   {

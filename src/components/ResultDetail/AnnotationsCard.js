@@ -13,7 +13,7 @@ import styles from './styles';
 import VisitLabelDialog from './VisitLabelDialog';
 
 /** Shows and changes an evaluation's visit label and validity. */
-const EvaluationMarks = ({session}) => {
+const AnnotationsCard = ({session}) => {
   const {repository} = useServices();
   const {openDialog, closeDialog} = useDialog();
   const markValid = useAction(() =>
@@ -23,8 +23,8 @@ const EvaluationMarks = ({session}) => {
 
   return (
     <>
-      <Card style={styles.marksCard}>
-        <View style={styles.marks}>
+      <Card style={styles.annotationsCard}>
+        <View style={styles.valueRow}>
           {visitLabel ? (
             <StrongText>{visitLabel}</StrongText>
           ) : (
@@ -70,4 +70,4 @@ const EvaluationMarks = ({session}) => {
   );
 };
 
-export default EvaluationMarks;
+export default AnnotationsCard;
