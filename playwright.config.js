@@ -1,5 +1,5 @@
 const {defineConfig} = require('@playwright/test');
-const {getLaunchOptions} = require('./dev/chromium');
+const {getLaunchOptions, TABLET_VIEWPORT} = require('./dev/chromium');
 
 // Not the port of `npm run dev`, so that both can run at once.
 const PORT = 8091;
@@ -14,7 +14,7 @@ module.exports = defineConfig({
     baseURL,
     launchOptions: getLaunchOptions(),
     hasTouch: true,
-    viewport: {width: 1180, height: 820},
+    viewport: TABLET_VIEWPORT,
   },
   webServer: {
     command: `npx metro serve --config dev/metro.config.js --host 127.0.0.1 --port ${PORT}`,

@@ -1,5 +1,7 @@
+const {chromium} = require('@playwright/test');
 const which = require('which');
 
+const TABLET_VIEWPORT = {width: 1180, height: 820};
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const findChromium = () => {
@@ -29,4 +31,14 @@ const getLaunchOptions = () => ({
   ],
 });
 
-module.exports = {getLaunchOptions};
+/** Keeps Chromium open while callback(browser) runs, and resolves to its result. */
+const runWithChromium = async callback => {
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    return await callback(browser);
+  } finally {
+    await browser.close();
+  }
+};
+
+module.exports = {getLaunchOptions, runWithChromium, TABLET_VIEWPORT};

@@ -1,5 +1,8 @@
 // Drives the browser preview with Playwright, by the names that a user sees.
 
+const fs = require('node:fs/promises');
+const Papa = require('papaparse');
+
 const TURN_LABELS_BY_INSTRUCTION = {
   'Turn left': 'Left',
   'Go straight': 'Straight',
@@ -38,6 +41,15 @@ const createPreviewDriver = page => {
     ];
   };
 
+  /** Waits for a download whose name ends in suffix, and resolves to its rows. */
+  const readDownloadedCsv = async suffix => {
+    const download = await page.waitForEvent('download', event =>
+      event.suggestedFilename().endsWith(suffix),
+    );
+    const text = await fs.readFile(await download.path(), 'utf8');
+    return Papa.parse(text, {header: true, skipEmptyLines: true}).data;
+  };
+
   return {
     getButton,
     pressButton,
@@ -46,6 +58,7 @@ const createPreviewDriver = page => {
     setUpTablet,
     addParticipant,
     readStudiedTurn,
+    readDownloadedCsv,
   };
 };
 

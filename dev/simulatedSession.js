@@ -10,6 +10,12 @@ import {formatTimestamp} from 'utils/timestamp';
 
 const TIMEOUT_PCT = 3;
 const DEFAULT_GUESS_PCT = 25;
+const BASE_LATENCY_MS = 600;
+const LATENCY_SPREAD_MS = 900;
+
+// The sum of two uniform draws has a triangular distribution.
+const drawLatencyMs = drawIndex =>
+  BASE_LATENCY_MS + drawIndex(LATENCY_SPREAD_MS) + drawIndex(LATENCY_SPREAD_MS);
 
 const createDeadlineEvent = state => ({
   type: 'deadlineReached',
@@ -26,7 +32,7 @@ const drawPromptEvent = (state, {drawIndex}, guessPct) => {
     turn: isGuess
       ? TURNS[drawIndex(TURNS.length)]
       : getJunction(state).correctTurn,
-    timestamp: state.onsetTimestamp + 600 + drawIndex(900) + drawIndex(900),
+    timestamp: state.onsetTimestamp + drawLatencyMs(drawIndex),
   };
 };
 

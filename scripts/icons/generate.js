@@ -1,8 +1,7 @@
 // Renders icon.svg to every launcher icon and launch screen image.
 const fs = require('node:fs');
 const path = require('node:path');
-const {chromium} = require('@playwright/test');
-const {getLaunchOptions} = require('../../dev/chromium');
+const {runWithChromium} = require('../../dev/chromium');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -50,23 +49,18 @@ const IMAGES = [
   })),
 ];
 
-const generateIcons = async () => {
+const generateIcons = async browser => {
   const svg = fs.readFileSync(path.join(__dirname, 'icon.svg'), 'utf8');
-  const browser = await chromium.launch(getLaunchOptions());
-  try {
-    const page = await browser.newPage();
-    for (const {outputPath, pixelSize, css} of IMAGES) {
-      await page.setViewportSize({width: pixelSize, height: pixelSize});
-      await page.setContent(`<style>${BASE_CSS} ${css}</style>${svg}`);
-      await page.screenshot({
-        path: path.join(ROOT_DIRECTORY, outputPath),
-        omitBackground: true,
-      });
-      console.log(outputPath);
-    }
-  } finally {
-    await browser.close();
+  const page = await browser.newPage();
+  for (const {outputPath, pixelSize, css} of IMAGES) {
+    await page.setViewportSize({width: pixelSize, height: pixelSize});
+    await page.setContent(`<style>${BASE_CSS} ${css}</style>${svg}`);
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, outputPath),
+      omitBackground: true,
+    });
+    console.log(outputPath);
   }
 };
 
-generateIcons();
+runWithChromium(generateIcons);

@@ -1,6 +1,4 @@
-const fs = require('node:fs/promises');
 const {expect, test} = require('@playwright/test');
-const Papa = require('papaparse');
 const {createPreviewDriver} = require('../../dev/previewDriver');
 
 const PIN = '1357';
@@ -26,6 +24,7 @@ const completeSession = async (page, startButtonName, junctionCount) => {
   }
   for (const [offset, label] of turnLabels.entries()) {
     await skipTimeUntilVisible(page, `Step ${offset + 1} of`);
+    // The onset takes two frames, and the tap must follow it by MIN_LATENCY_MS.
     await page.clock.runFor(50);
     await page.clock.fastForward(500);
     await driver.getButton(label).tap();
@@ -33,16 +32,6 @@ const completeSession = async (page, startButtonName, junctionCount) => {
   await skipTimeUntilVisible(page, 'Thank you');
   await driver.pressButton('Show results');
   await driver.enterPin(PIN);
-};
-
-const readDownloadedCsv = async (page, suffix) => {
-  const download = await page.waitForEvent('download', event =>
-    event.suggestedFilename().endsWith(suffix),
-  );
-  return Papa.parse(await fs.readFile(await download.path(), 'utf8'), {
-    header: true,
-    skipEmptyLines: true,
-  }).data;
 };
 
 test.beforeEach(async ({page}) => {
@@ -69,8 +58,8 @@ test('five trainings and an evaluation lead to an exported result, offline', asy
   await expect(page.getByLabel('Accuracy (10 of 10): 100.0 %')).toBeVisible();
 
   const [responses, summary] = await Promise.all([
-    readDownloadedCsv(page, 'responses.csv'),
-    readDownloadedCsv(page, 'summary.csv'),
+    driver.readDownloadedCsv('responses.csv'),
+    driver.readDownloadedCsv('summary.csv'),
     driver.pressButton('Export CSV'),
   ]);
   expect(responses).toHaveLength(10);
