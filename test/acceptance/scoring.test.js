@@ -20,9 +20,8 @@ describe('an evaluation with two wrong answers at step 1 and a timeout at step 2
     await answerPrompt(turns[0], 690);
     await advanceTime(TIMEOUT_MS + EVALUATION_FEEDBACK_MS);
     await answerPrompt(turns[1], 1850);
-    for (const [index, latencyMs] of [
-      600, 700, 800, 900, 1100, 1200, 1300, 2300,
-    ].entries()) {
+    const remainingLatencies = [600, 700, 800, 900, 1100, 1200, 1300, 2300];
+    for (const [index, latencyMs] of remainingLatencies.entries()) {
       await answerPrompt(turns[index + 2], latencyMs);
     }
     await showResults();

@@ -11,7 +11,7 @@ import {advanceTime} from '../helpers/time';
 
 const RESPONSE_TIMEOUT_MS = 3000;
 
-// Shorter than any feedback, so that the end of every prompt is observed.
+// Shorter than a training's feedback, so that the end of every prompt is observed.
 const OBSERVATION_INTERVAL_MS = 800;
 
 const actionArbitrary = fc.oneof(

@@ -86,7 +86,7 @@ test('4. the first training has 4 junctions and feedback, and counts as 1/5', as
   expect(screen.getByText('1/5')).toBeOnTheScreen();
 });
 
-test('5. a faultless evaluation shows no feedback and scores 100.0 %', async () => {
+test('5. an evaluation without errors shows no feedback and scores 100.0 %', async () => {
   const {device, turns} = await openEvaluationRecall();
 
   for (const turn of turns) {

@@ -3,7 +3,7 @@ import {generateLandmarkIds} from 'assessment/route';
 import {selectSeed} from 'assessment/seed';
 import {createFakeRandom} from '../fakes/fakeRandom';
 
-const selectWith = (randomSeed, overrides) =>
+const selectTestSeed = (randomSeed, overrides) =>
   selectSeed({
     kind: 'evaluation',
     junctionCount: 10,
@@ -17,25 +17,27 @@ const toUsedSeeds = seeds => seeds.map(seed => ({seed, junctionCount: 10}));
 test('training and evaluation seeds come from disjoint ranges', () => {
   fc.assert(
     fc.property(fc.nat(), randomSeed => {
-      expect(selectWith(randomSeed, {kind: 'training'})).toBeLessThan(2 ** 30);
-      expect(selectWith(randomSeed)).toBeGreaterThanOrEqual(2 ** 30);
+      expect(selectTestSeed(randomSeed, {kind: 'training'})).toBeLessThan(
+        2 ** 30,
+      );
+      expect(selectTestSeed(randomSeed)).toBeGreaterThanOrEqual(2 ** 30);
     }),
     {seed: 1},
   );
 });
 
-test('a seed that the participant had long ago is redrawn', () => {
-  const firstSeed = selectWith(1, {usedSeeds: toUsedSeeds([1, 2])});
+test('a used seed older than the previous two is redrawn', () => {
+  const firstSeed = selectTestSeed(1, {usedSeeds: toUsedSeeds([1, 2])});
 
-  expect(selectWith(1, {usedSeeds: toUsedSeeds([firstSeed, 1, 2])})).not.toBe(
-    firstSeed,
-  );
+  expect(
+    selectTestSeed(1, {usedSeeds: toUsedSeeds([firstSeed, 1, 2])}),
+  ).not.toBe(firstSeed);
 });
 
 test('a route shares no landmark with the previous two', () => {
   fc.assert(
     fc.property(fc.nat(), fc.nat(), (olderSeed, newerSeed) => {
-      const seed = selectWith(1, {
+      const seed = selectTestSeed(1, {
         usedSeeds: toUsedSeeds([7, olderSeed, newerSeed]),
       });
       const recentIds = [olderSeed, newerSeed].flatMap(recentSeed =>
@@ -53,6 +55,6 @@ test('selection stops after 50,000 draws', () => {
   const random = {getBytes: byteCount => new Uint8Array(byteCount)};
 
   expect(() =>
-    selectWith(1, {random, usedSeeds: toUsedSeeds([2 ** 30])}),
+    selectTestSeed(1, {random, usedSeeds: toUsedSeeds([2 ** 30])}),
   ).toThrow('No eligible evaluation seed after 50000 draws');
 });

@@ -15,7 +15,7 @@ beforeAll(async () => {
   backupText = await createBackupText(device);
 });
 
-const readText = text => {
+const readBackupText = text => {
   setPickedFile(device, text);
   return pickBackup(device);
 };
@@ -23,7 +23,7 @@ const readText = text => {
 const readAlteredBackup = alterBackup => {
   const backup = JSON.parse(backupText);
   alterBackup(backup, backup.sessions[1]);
-  return readText(JSON.stringify(backup));
+  return readBackupText(JSON.stringify(backup));
 };
 
 test.each([
@@ -35,8 +35,8 @@ test.each([
     text => text.replace('"code":', '"extra) --":1,"code":'),
   ],
 ])('a backup saved again with %s reads the same', async (_, alterText) => {
-  expect(await readText(alterText(backupText))).toEqual(
-    await readText(backupText),
+  expect(await readBackupText(alterText(backupText))).toEqual(
+    await readBackupText(backupText),
   );
 });
 

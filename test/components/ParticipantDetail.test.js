@@ -10,7 +10,7 @@ import {
   queryButton,
   renderApp,
 } from '../helpers/app';
-import {createConfiguredDevice} from '../helpers/device';
+import {createConfiguredDevice, WRONG_PIN} from '../helpers/device';
 import {readCsv} from '../helpers/exports';
 import {
   addCompletedSession,
@@ -42,7 +42,7 @@ test('a wrong PIN does not override the gate', async () => {
   await openParticipantDetail({trainingCount: 3});
 
   await pressButton('Override with PIN');
-  await enterPin('0000');
+  await enterPin(WRONG_PIN);
 
   expect(screen.getByText('Wrong PIN. Try again.')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ describe('a withdrawn participant', () => {
 });
 
 describe('the charts', () => {
-  const POINT = '6 Jul 2027: 100.0 %.';
+  const POINT_LABEL = '6 Jul 2027: 100.0 %.';
 
   const openDetailAfter = async arrangeSessions => {
     const device = await createConfiguredDevice();
@@ -125,7 +125,7 @@ describe('the charts', () => {
     });
 
     expect(
-      screen.getByLabelText(`Accuracy by evaluation. ${POINT}`),
+      screen.getByLabelText(`Accuracy by evaluation. ${POINT_LABEL}`),
     ).toBeOnTheScreen();
     expect(
       screen.getByLabelText(
@@ -143,7 +143,7 @@ describe('the charts', () => {
 
     expect(
       screen.getByLabelText(
-        `Accuracy by evaluation. ${POINT} Settings changed. ${POINT} ${POINT}`,
+        `Accuracy by evaluation. ${POINT_LABEL} Settings changed. ${POINT_LABEL} ${POINT_LABEL}`,
       ),
     ).toBeOnTheScreen();
   });

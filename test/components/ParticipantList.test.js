@@ -7,7 +7,7 @@ import {
   renderApp,
   typeText,
 } from '../helpers/app';
-import {createConfiguredDevice} from '../helpers/device';
+import {createConfiguredDevice, WRONG_PIN} from '../helpers/device';
 import {flushUpdates} from '../helpers/time';
 
 const searchParticipants = async searchText => {
@@ -30,7 +30,7 @@ test('search keeps the matching participants', async () => {
   expect(screen.getByTestId('participant-row')).toHaveTextContent(/P-002/);
 });
 
-test('a search without a match says so', async () => {
+test('a search without a match shows the empty state', async () => {
   await openParticipantList({code: 'P-001'});
 
   await searchParticipants('Q');
@@ -62,7 +62,7 @@ test('a wrong PIN deletes nothing', async () => {
   await openParticipantList({code: 'P-001'});
 
   await pressButton('Delete P-001');
-  await enterPin('0000');
+  await enterPin(WRONG_PIN);
   await pressButton('Cancel');
 
   expect(screen.getByText('P-001')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ test.each([
   },
 );
 
-test('hardware back does not close the dialog of a deletion under way', async () => {
+test('hardware back does not close the dialog of a pending deletion', async () => {
   const device = await openParticipantList({code: 'P-001'});
   await pressButton('Delete P-001');
   device.faults.delayCommits(1000);

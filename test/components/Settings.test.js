@@ -10,7 +10,7 @@ import {
   relaunchApp,
   typeText,
 } from '../helpers/app';
-import {TEST_PIN} from '../helpers/device';
+import {TEST_PIN, WRONG_PIN} from '../helpers/device';
 import {readSharedCsv} from '../helpers/exports';
 
 const STUDY_TIME_LABEL = 'Study time per junction (seconds)';
@@ -21,7 +21,7 @@ test('Settings does not open with a wrong PIN', async () => {
   await openParticipantList();
 
   await pressButton('Settings');
-  await enterPin('0000');
+  await enterPin(WRONG_PIN);
   await pressButton('Cancel');
 
   expect(queryButton('Export all data')).toBeNull();

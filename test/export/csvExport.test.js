@@ -1,6 +1,6 @@
 import {exportAllData, exportSession} from 'export/csvExport';
 import {createConfiguredDevice} from '../helpers/device';
-import {listFiles, readCsv, readFile} from '../helpers/exports';
+import {exportFileText, listFiles, readCsv, readFile} from '../helpers/exports';
 import {
   addCompletedSession,
   addParticipant,
@@ -17,13 +17,16 @@ beforeEach(async () => {
 const exportRows = async suffix =>
   readCsv(device, await exportAllData(device), suffix);
 
-test('the summary has a byte order mark, the released columns first, and CRLF', async () => {
-  const paths = await exportAllData(device);
+test('a file starts with a byte order mark', async () => {
+  expect(await exportFileText(device, 'summary.csv')).toMatch(/^\ufeff/);
+});
 
-  const text = readFile(
-    device,
-    paths.find(path => path.endsWith('summary.csv')),
-  );
+test('a file without rows is one line that ends in CRLF', async () => {
+  expect(await exportFileText(device, 'summary.csv')).toMatch(/^.*\r\n$/);
+});
+
+test('the summary has the released columns first', async () => {
+  const text = await exportFileText(device, 'summary.csv');
 
   const expectedColumns =
     'participant_id,participant_code,study_label,session_id,session_kind,' +
@@ -32,7 +35,7 @@ test('the summary has a byte order mark, the released columns first, and CRLF', 
     'accuracy_pct,mean_latency_ms,median_latency_ms,cumulative_errors,' +
     'timeout_count,pause_count,study_ms_per_junction,response_timeout_ms,' +
     'retry_cap,route_version,app_version,platform,os_version,installation_id';
-  expect(text).toMatch(new RegExp(`^\ufeff${expectedColumns}.*\r\n$`));
+  expect(text.slice(1)).toMatch(new RegExp(`^${expectedColumns}`));
 });
 
 test('a response row has the values of its response, junction and session', async () => {
@@ -75,7 +78,7 @@ test('an aborted session is exported with its responses and an empty score', asy
   ]);
 });
 
-test('quotes, commas and line breaks survive', async () => {
+test('quotes, commas and line breaks are preserved', async () => {
   const note = 'Said "fine", then\nleft — café';
   await addParticipant(device, {note});
 

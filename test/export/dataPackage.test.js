@@ -2,7 +2,7 @@ import {exportAllData} from 'export/csvExport';
 import {RESOURCES} from 'export/resources';
 import {createSampleDevice} from '../helpers/backup';
 import {createConfiguredDevice} from '../helpers/device';
-import {readCsv, readFile} from '../helpers/exports';
+import {readCsv, readFileBySuffix} from '../helpers/exports';
 import {addParticipant} from '../helpers/records';
 
 const RESOURCE_NAMES = RESOURCES.map(resource => resource.name);
@@ -11,10 +11,7 @@ const RESOURCE_NAMES = RESOURCES.map(resource => resource.name);
 const exportPackage = async device => {
   const paths = await exportAllData(device);
   const {resources} = JSON.parse(
-    readFile(
-      device,
-      paths.find(path => path.endsWith('/datapackage.json')),
-    ),
+    readFileBySuffix(device, paths, '/datapackage.json'),
   );
   return Object.fromEntries(
     resources.map(({name, path, schema}) => [

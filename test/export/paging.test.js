@@ -13,8 +13,11 @@ beforeAll(async () => {
 /** Resolves to the page reads and file writes of writeFiles, in order. */
 const recordEvents = async (writeFiles, readerName) => {
   const events = [];
-  const readPage = async (resourceName, position) => {
-    const page = await device.repository[readerName](resourceName, position);
+  const readPage = async (resourceName, pageArgument) => {
+    const page = await device.repository[readerName](
+      resourceName,
+      pageArgument,
+    );
     events.push({type: 'read', resourceName, recordCount: page.records.length});
     return page;
   };

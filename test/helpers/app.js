@@ -2,7 +2,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import App from '../../src/app';
-import {createConfiguredDevice, TEST_PIN} from './device';
+import {createConfiguredDevice, TEST_PIN, WRONG_PIN} from './device';
 import {addParticipant} from './records';
 import {flushUpdates} from './time';
 import {installTurnButtonLayout} from './touch';
@@ -60,7 +60,7 @@ export const enterPin = async (pin = TEST_PIN) => {
 
 export const enterWrongPins = async attemptCount => {
   for (let attempt = 0; attempt < attemptCount; attempt++) {
-    await enterPin('0000');
+    await enterPin(WRONG_PIN);
   }
 };
 

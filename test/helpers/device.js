@@ -12,6 +12,7 @@ import {
 import {createFaultInjector} from './faultInjection';
 
 export const TEST_PIN = '4821';
+export const WRONG_PIN = '0000';
 export const TEST_RECOVERY_CODE = '7K01-M2QX-9ZT4-HB6W-C3RD';
 
 // One iteration keeps the tests quick. The count is stored with the hash.

@@ -9,7 +9,7 @@ export const listFiles = device => [...device.files.chunksByPath.keys()];
 export const parseCsv = text =>
   Papa.parse(text, {header: true, skipEmptyLines: true}).data;
 
-const readFileBySuffix = (device, paths, suffix) =>
+export const readFileBySuffix = (device, paths, suffix) =>
   readFile(
     device,
     paths.find(path => path.endsWith(suffix)),

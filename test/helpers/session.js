@@ -19,14 +19,13 @@ export const getShownTurn = () =>
       screen.queryByTestId('turn-label')?.props.children,
   );
 
-/** Watches the study phase to the first prompt, and resolves to the turns that it showed. */
-export const watchStudyPhase = async () => {
+/** Advances to the end of the study phase, and resolves to the turns that it showed. */
+export const completeStudyPhase = async () => {
   const turns = [];
   while (getShownTurn()) {
     turns.push(getShownTurn());
     await advanceTime(STUDY_MS);
   }
-  await advanceTime(NOTICE_MS);
   return turns;
 };
 
@@ -44,11 +43,12 @@ export const beginStudyPhase = async startButtonName => {
 
 /**
  * Goes from Participant Detail to the first prompt. The result's answerPrompt
- * responds after latencyMs and waits out the feedback.
+ * responds after latencyMs and advances to the end of the feedback.
  */
 export const beginRecall = async (device, startButtonName) => {
   await beginStudyPhase(startButtonName);
-  const turns = await watchStudyPhase();
+  const turns = await completeStudyPhase();
+  await advanceTime(NOTICE_MS);
   const feedbackMs =
     startButtonName === 'Start evaluation'
       ? EVALUATION_FEEDBACK_MS

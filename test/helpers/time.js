@@ -14,6 +14,7 @@ export const flushUpdates = async () => {
 /** Advances the clock one timer at a time, so that effects can set the next timer. */
 export const advanceTime = async durationMs => {
   const endTime = jest.now() + durationMs;
+  // This timer makes the loop stop exactly at endTime.
   setTimeout(() => {}, durationMs);
   while (jest.now() < endTime) {
     await act(() => jest.advanceTimersToNextTimerAsync());

@@ -58,7 +58,7 @@ describe('after a termination at any statement of a session', () => {
     });
   });
 
-  test('the PIN is asked for', () => {
+  test('the PIN is required', () => {
     expect(
       new Set(relaunches.map(({isPinRequested}) => isPinRequested)),
     ).toEqual(new Set([true]));
@@ -120,13 +120,13 @@ describe.each([
     expectedDumps = [dumpBefore, dumpTables(device)];
   });
 
-  test('the PIN is asked for', () => {
+  test('the PIN is required', () => {
     expect(
       new Set(relaunches.map(({isPinRequested}) => isPinRequested)),
     ).toEqual(new Set([true]));
   });
 
-  test('it is whole or absent', () => {
+  test('the change is atomic', () => {
     expect([...new Set(relaunches.map(dumpTables))]).toEqual(expectedDumps);
   });
 });

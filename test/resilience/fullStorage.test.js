@@ -19,11 +19,10 @@ import {createDevice} from '../helpers/device';
 import {listFiles, readSharedCsv} from '../helpers/exports';
 import {getLatestResponseRows, getLatestSessionRow} from '../helpers/records';
 import {
-  getShownTurn,
+  completeStudyPhase,
   longPressExitCorner,
   NOTICE_MS,
   openTrainingRecall,
-  STUDY_MS,
   TIMEOUT_MS,
   TRAINING_FEEDBACK_MS,
 } from '../helpers/session';
@@ -45,11 +44,7 @@ const completeTrainingWithRetries = async device => {
   await pressIfShown('Begin');
   await pressButton('Continue');
   await pressIfShown('Try again');
-  const turns = [];
-  while (getShownTurn()) {
-    turns.push(getShownTurn());
-    await advanceTime(STUDY_MS);
-  }
+  const turns = await completeStudyPhase();
   await pressIfShown('Try again');
   await advanceTime(NOTICE_MS);
   for (const turn of turns) {
@@ -95,7 +90,7 @@ describe('when a response cannot be saved', () => {
     await touchTurnButton(recall.turns[0], device.clock.getTimestamp());
   });
 
-  test('the session pauses on a calm screen', async () => {
+  test('the session pauses on the storage error screen', async () => {
     await advanceTime(2 * TIMEOUT_MS);
 
     expect(screen.getByText(/You have done nothing wrong/)).toBeOnTheScreen();

@@ -46,16 +46,16 @@ describe.each([
     launchSql = await device.faults.recordStatements(() => renderApp(device));
   });
 
-  test('gets a screen that says so', () => {
+  test('is reported on the launch error screen', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test('is never written to', () => {
-    expect(READ_ONLY_SQL).toEqual(expect.arrayContaining(launchSql));
+    expect(launchSql.filter(sql => !READ_ONLY_SQL.includes(sql))).toEqual([]);
   });
 });
 
-test('a render error gets a recovery screen that leads to the lock', async () => {
+test('a restart after a render error opens the lock screen', async () => {
   const device = await openParticipantDetail({evaluationCount: 1});
   device.database.run("UPDATE junctions SET landmark_id = 'unknown'");
 

@@ -183,7 +183,7 @@ describe('the inactivity lock', () => {
     expect(getButton('Save')).toBeEnabled();
   });
 
-  test('holds back the share sheet of an export that finishes under it', async () => {
+  test('defers the share sheet of an export that finishes while locked', async () => {
     const device = await openResultDetail();
     device.files.createDirectory = () =>
       new Promise(resolve => setTimeout(resolve, 6 * MINUTE_MS));
@@ -196,7 +196,7 @@ describe('the inactivity lock', () => {
   });
 });
 
-test('a PIN that is typed and left is cleared', async () => {
+test('an unsubmitted PIN is cleared after 5 minutes', async () => {
   await renderApp(await createConfiguredDevice());
   typeText('PIN', TEST_PIN);
 

@@ -130,7 +130,7 @@ describe('Forgot PIN?', () => {
     expect(await isCodeAccepted(device, codeBeforeSave)).toBe(true);
   });
 
-  test('closes when it is left unattended', async () => {
+  test('closes after 5 minutes of inactivity', async () => {
     await enterRecoveryCode(TEST_RECOVERY_CODE);
 
     await advanceTime(5 * 60000);

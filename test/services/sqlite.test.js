@@ -33,7 +33,7 @@ test('a query without rows resolves to an empty array', async () => {
   expect(await connection.execute('SELECT 1 WHERE 0')).toEqual([]);
 });
 
-test('the parameters of a SELECT bind as text', async () => {
+test('the Android fake binds the parameters of a SELECT as text', async () => {
   const connection = await openConnection();
 
   expect(
@@ -68,7 +68,7 @@ test('a batch-level native error rejects after the timeout', async () => {
   expect((await result).message).toBe('SQLite call timed out after 30000 ms');
 });
 
-test('two test databases are independent', async () => {
+test('each loadSqliteAdapter call has its own database', async () => {
   const firstConnection = await openConnection();
   const secondConnection = await openConnection();
 

@@ -1,6 +1,6 @@
 import {DEFAULT_PROTOCOL} from 'assessment/protocol';
 import {createAuthenticator} from 'auth/authenticator';
-import {createConfiguredDevice} from '../helpers/device';
+import {createConfiguredDevice, WRONG_PIN} from '../helpers/device';
 import {addParticipant, addSession, createProgress} from '../helpers/records';
 
 let device;
@@ -30,10 +30,10 @@ const recordEntries = async runChange => {
     );
 };
 
-const enterWrongPins = async attemptCount => {
+const verifyWrongPins = async attemptCount => {
   const authenticator = createAuthenticator(device);
   for (let attempt = 0; attempt < attemptCount; attempt++) {
-    await authenticator.verifyPin('0000');
+    await authenticator.verifyPin(WRONG_PIN);
   }
 };
 
@@ -121,7 +121,7 @@ test.each([
     ['recovery_code_replaced'],
     () => createAuthenticator(device).replaceRecoveryCode('ABCD'),
   ],
-  [['lockout_started'], () => enterWrongPins(6)],
+  [['lockout_started'], () => verifyWrongPins(6)],
 ])('a change logs exactly %j', async (expectedEntries, runChange) => {
   expect(await recordEntries(runChange)).toEqual(expectedEntries);
 });

@@ -25,7 +25,7 @@ test('only the versions above user_version are applied', async () => {
   ]);
 });
 
-test('a failed migration leaves the previous version whole', async () => {
+test('a failed migration rolls back to the previous version', async () => {
   await expect(
     runMigrations(connection, [VERSION_1, [...VERSION_2, 'INVALID SQL']]),
   ).rejects.toThrow('syntax error');
