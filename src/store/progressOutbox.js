@@ -15,7 +15,7 @@ export const createProgressOutbox = writeProgress => {
 
   return {
     saveProgress,
-    hasUnsavedProgress: () => unsavedBySessionId.size > 0,
+    listUnsavedSessionIds: () => [...unsavedBySessionId.keys()],
     retryUnsavedProgress: () =>
       Promise.all([...unsavedBySessionId.values()].map(saveProgress)),
   };

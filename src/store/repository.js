@@ -6,7 +6,6 @@ import * as deletion from './deletion';
 import * as exportQueries from './exportQueries';
 import {listParticipants} from './participantList';
 import * as participants from './participants';
-import {runPendingWrites} from './pendingWrites';
 import {createProgressOutbox} from './progressOutbox';
 import * as restore from './restore';
 import * as sessionAnnotations from './sessionAnnotations';
@@ -55,7 +54,22 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     bindTransaction(sessionProgress.saveProgress),
   );
 
-  const repository = {
+  const abortUnfinishedSessions = bindWrite(
+    sessionProgress.abortUnfinishedSessions,
+  );
+  const purgeDeletedContent = bindConnection(deletion.purgeDeletedContent);
+
+  // Runs the writes that a termination or full storage left undone, and never rejects.
+  // It must not be called during a session. The writes are queued together, so they
+  // all precede a session that begins meanwhile.
+  const runPendingWrites = () =>
+    Promise.allSettled([
+      purgeDeletedContent(),
+      outbox.retryUnsavedProgress(),
+      abortUnfinishedSessions(outbox.listUnsavedSessionIds()),
+    ]);
+
+  return {
     open: database.open,
     subscribeToWrites: listener => {
       writeListeners.add(listener);
@@ -85,12 +99,11 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     appendResponse: bindWrite(sessionProgress.appendResponse),
     saveScore: bindWrite(sessionProgress.saveScore),
     saveProgress: notifyListenersAfter(outbox.saveProgress),
-    retryUnsavedProgress: notifyListenersAfter(outbox.retryUnsavedProgress),
-    hasUnsavedProgress: outbox.hasUnsavedProgress,
+    hasUnsavedProgress: () => outbox.listUnsavedSessionIds().length > 0,
     acknowledgeInterruption: bindWrite(sessionProgress.acknowledgeInterruption),
     saveInvalidReason: bindWrite(sessionAnnotations.saveInvalidReason),
     saveVisitLabel: bindWrite(sessionAnnotations.saveVisitLabel),
-    abortUnfinishedSessions: bindWrite(sessionProgress.abortUnfinishedSessions),
+    abortUnfinishedSessions,
 
     listAuditEntries: bindConnection(listAuditEntries),
     countExportRows: bindConnection(exportQueries.countExportRows),
@@ -103,8 +116,7 @@ export const createRepository = ({openConnection, clock, random, appInfo}) => {
     deleteSession: bindWrite(deletion.deleteSession),
     deleteParticipant: bindWrite(deletion.deleteParticipant),
     eraseAllData: bindWrite(deletion.eraseAllData),
-    purgeDeletedContent: bindConnection(deletion.purgeDeletedContent),
-    runPendingWrites: () => runPendingWrites(repository),
+    purgeDeletedContent,
+    runPendingWrites,
   };
-  return repository;
 };

@@ -66,13 +66,19 @@ export const saveProgress = async (transaction, progress) => {
   }
 };
 
-/** ended_at stays null, because the time of the termination is unknown. */
-export const abortUnfinishedSessions = async transaction => {
+/**
+ * excludedIds are sessions whose progress is still to be saved. ended_at stays
+ * null, because the time of the termination is unknown.
+ */
+export const abortUnfinishedSessions = async (
+  transaction,
+  excludedIds = [],
+) => {
   const sessions = await selectRecords(
     transaction,
     `SELECT id, participant_id FROM sessions WHERE ${IS_UNFINISHED}`,
   );
-  for (const session of sessions) {
+  for (const session of sessions.filter(({id}) => !excludedIds.includes(id))) {
     await updateRecord(transaction, 'sessions', session.id, {
       status: 'aborted',
       abortReason: 'interrupted',

@@ -145,3 +145,37 @@ describe('saveProgress', () => {
     expect(device.countRows('responses')).toBe(3);
   });
 });
+
+describe('runPendingWrites', () => {
+  let progress;
+
+  beforeEach(async () => {
+    progress = createProgress(await addSession(device, participantId));
+    device.faults.failMatching(/^INSERT INTO responses/);
+    await Promise.allSettled([device.repository.saveProgress(progress)]);
+  });
+
+  test('keeps a session open until its progress can be saved', async () => {
+    await device.repository.runPendingWrites();
+    device.faults.clearFaults();
+
+    await device.repository.runPendingWrites();
+
+    expect(
+      await device.repository.getSessionDetail(progress.sessionId),
+    ).toMatchObject({status: 'completed'});
+  });
+
+  test('does not abort a session that begins while it runs', async () => {
+    device.faults.clearFaults();
+
+    const [, session] = await Promise.all([
+      device.repository.runPendingWrites(),
+      addSession(device, participantId),
+    ]);
+
+    expect(await device.repository.getSessionDetail(session.id)).toMatchObject({
+      status: 'created',
+    });
+  });
+});
