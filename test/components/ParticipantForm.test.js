@@ -28,6 +28,7 @@ test('a saved participant appears in the list', async () => {
 test.each([
   [' p-001 ', 'Code already in use.'],
   ['P 001', 'Use only letters (A to Z), digits and hyphens.'],
+  ['P_001', 'Use only letters (A to Z), digits and hyphens.'],
   ['', 'Enter a study code.'],
   ['A'.repeat(21), 'Use at most 20 characters.'],
 ])('code "%s" is kept in the form with "%s"', async (code, expectedMessage) => {
@@ -110,4 +111,13 @@ test('a code that Excel would alter is accepted after a suggestion', async () =>
   await pressButton('Save');
 
   expect(screen.getByText('001')).toBeOnTheScreen();
+});
+
+test.each(['A', 'A'.repeat(20)])('code "%s" is accepted', async code => {
+  await openNewParticipantForm();
+
+  typeText('Study code', code);
+  await pressButton('Save');
+
+  expect(screen.getByText(code)).toBeOnTheScreen();
 });

@@ -115,6 +115,8 @@ describe('the reminder', () => {
 
   test.each([
     ['training 3', () => openTrainingRecall(3)],
+    ['training 4', () => openTrainingRecall(4)],
+    ['training 5', () => openTrainingRecall(5)],
     ['an evaluation', openEvaluationRecall],
   ])('is not offered in %s', async (_, openRecall) => {
     await openRecall();

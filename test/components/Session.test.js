@@ -12,6 +12,7 @@ import {getLatestResponseRows, getLatestSessionRow} from '../helpers/records';
 import {
   beginStudyPhase,
   longPressExitCorner,
+  NOTICE_MS,
   openEvaluationRecall,
   openTrainingRecall,
   pressTurnButton,
@@ -174,5 +175,35 @@ describe('a pause', () => {
     await showResults();
 
     expect(screen.getByLabelText('Pauses: 1')).toBeOnTheScreen();
+  });
+});
+
+describe('with changed protocol settings', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await openParticipantDetail();
+    await device.repository.saveSettings({
+      studyMsPerJunction: 1500,
+      responseTimeoutMs: 4000,
+      retryCap: 3,
+    });
+    await beginStudyPhase('Start training 1');
+  });
+
+  test('a junction lasts the study time', async () => {
+    await advanceTime(1499);
+    expect(screen.getByText('Junction 1 of 4')).toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(screen.getByText('Junction 2 of 4')).toBeOnTheScreen();
+  });
+
+  test('a prompt lasts the response timeout', async () => {
+    await advanceTime(4 * 1500 + NOTICE_MS + 3999);
+    expect(getLatestResponseRows(device)).toEqual([]);
+
+    await advanceTime(100);
+    expect(getLatestResponseRows(device)).toMatchObject([{chosen: 'timeout'}]);
   });
 });
