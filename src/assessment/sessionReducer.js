@@ -119,6 +119,7 @@ const endFeedback = state => {
 };
 
 const TRANSITIONS_AT_DEADLINE = {
+  studyNotice: state => enterPhase(state, 'study'),
   study: advanceStudy,
   recallNotice: state => showPrompt(state, 1, 1),
   prompt: state => recordResponse(state, 'timeout', null),
@@ -155,7 +156,7 @@ export const reduceSession = (state, event) => {
         : state;
     case 'instructionsConfirmed':
       return state.phase === 'instructions'
-        ? updateProgress(enterPhase(state, 'study'), {status: 'studying'})
+        ? updateProgress(enterPhase(state, 'studyNotice'), {status: 'studying'})
         : state;
     case 'phaseDrawn':
       return state.onsetTimestamp === null && !isPaused(state)

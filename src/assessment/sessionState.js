@@ -1,13 +1,14 @@
 import {isFinalStatus} from './session';
 import {hasReminder} from './training';
 
+const STUDY_NOTICE_MS = 1000;
 const RECALL_NOTICE_MS = 2000;
 const FEEDBACK_MS_BY_KIND = {training: 900, evaluation: 600};
 const CORRECTION_MS = 1500;
 
 /**
  * Phases, in order:
- *   handover, instructions, study, recallNotice,
+ *   handover, instructions, studyNotice, study, recallNotice,
  *   then per attempt: prompt, feedback, and correction once retryCap is reached,
  *   finished.
  */
@@ -62,6 +63,8 @@ export const getPhaseDurationMs = state => {
     return null;
   }
   switch (state.phase) {
+    case 'studyNotice':
+      return STUDY_NOTICE_MS;
     case 'study':
       return state.session.studyMsPerJunction;
     case 'recallNotice':

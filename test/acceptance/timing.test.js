@@ -227,3 +227,17 @@ describe('in the study phase', () => {
     expect(screen.getByText('Step 1 of 10')).toBeOnTheScreen();
   });
 });
+
+test('the street is mounted 1 s before the first junction starts', async () => {
+  await openParticipantDetail();
+  await pressButton('Start training 1');
+  await pressButton('Begin');
+
+  await pressButton('Continue');
+  const scene = screen.getByTestId('study-scene');
+
+  await advanceTime(999);
+  expect(screen.queryByTestId('landmark-label')).toBeNull();
+  await advanceTime(1);
+  expect(scene).toContainElement(screen.getByTestId('landmark-label'));
+});

@@ -12,7 +12,7 @@ import {getLatestResponseRows, getLatestSessionRow} from '../helpers/records';
 import {
   beginStudyPhase,
   longPressExitCorner,
-  NOTICE_MS,
+  RECALL_NOTICE_MS,
   openEvaluationRecall,
   openTrainingRecall,
   pressTurnButton,
@@ -200,7 +200,7 @@ describe('with changed protocol settings', () => {
   });
 
   test('a prompt lasts the response timeout', async () => {
-    await advanceTime(4 * 1500 + NOTICE_MS + 3999);
+    await advanceTime(4 * 1500 + RECALL_NOTICE_MS + 3999);
     expect(getLatestResponseRows(device)).toEqual([]);
 
     await advanceTime(100);

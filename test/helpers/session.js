@@ -5,8 +5,9 @@ import {enterPin, openParticipantDetail, pressButton} from './app';
 import {advanceTime, flushUpdates} from './time';
 import {releaseTurnButton, touchTurnButton} from './touch';
 
+export const STUDY_NOTICE_MS = 1000;
 export const STUDY_MS = 3000;
-export const NOTICE_MS = 2000;
+export const RECALL_NOTICE_MS = 2000;
 // The response timeout, plus the margin for a touch that is still being delivered.
 export const TIMEOUT_MS = 10050;
 export const TRAINING_FEEDBACK_MS = 900;
@@ -39,6 +40,7 @@ export const beginStudyPhase = async startButtonName => {
   await pressButton(startButtonName);
   await pressButton('Begin');
   await pressButton('Continue');
+  await advanceTime(STUDY_NOTICE_MS);
 };
 
 /**
@@ -48,7 +50,7 @@ export const beginStudyPhase = async startButtonName => {
 export const beginRecall = async (device, startButtonName) => {
   await beginStudyPhase(startButtonName);
   const turns = await completeStudyPhase();
-  await advanceTime(NOTICE_MS);
+  await advanceTime(RECALL_NOTICE_MS);
   const feedbackMs =
     startButtonName === 'Start evaluation'
       ? EVALUATION_FEEDBACK_MS

@@ -21,8 +21,9 @@ import {getLatestResponseRows, getLatestSessionRow} from '../helpers/records';
 import {
   completeStudyPhase,
   longPressExitCorner,
-  NOTICE_MS,
+  RECALL_NOTICE_MS,
   openTrainingRecall,
+  STUDY_NOTICE_MS,
   TIMEOUT_MS,
   TRAINING_FEEDBACK_MS,
 } from '../helpers/session';
@@ -44,9 +45,10 @@ const completeTrainingWithRetries = async device => {
   await pressIfShown('Begin');
   await pressButton('Continue');
   await pressIfShown('Try again');
+  await advanceTime(STUDY_NOTICE_MS);
   const turns = await completeStudyPhase();
   await pressIfShown('Try again');
-  await advanceTime(NOTICE_MS);
+  await advanceTime(RECALL_NOTICE_MS);
   for (const turn of turns) {
     await advanceTime(700);
     await touchTurnButton(turn, device.clock.getTimestamp());

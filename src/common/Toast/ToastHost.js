@@ -16,7 +16,10 @@ const TOAST_CONFIG = {
     ),
 };
 
-const ToastHost = () => <Toast config={TOAST_CONFIG} position="bottom" />;
+// The root KeyboardAvoidingView already lifts the toast above the keyboard.
+const ToastHost = () => (
+  <Toast config={TOAST_CONFIG} position="bottom" avoidKeyboard={false} />
+);
 
 const styles = StyleSheet.create({
   toast: {

@@ -8,13 +8,13 @@ import {
   isReminderAvailable,
 } from 'assessment/sessionState';
 import JunctionScene from 'common/JunctionScene/JunctionScene';
+import SceneNotice from 'common/SceneNotice/SceneNotice';
 import StepCounter from 'common/StepCounter/StepCounter';
 import {ParticipantText} from 'common/Text/Text';
 import useLayout from 'hooks/useLayout';
 import useMeasuredSize from 'hooks/useMeasuredSize';
 import FeedbackMark from './FeedbackMark';
 import {getRecallMessage} from './messages';
-import RecallNotice from './RecallNotice';
 import ReminderButton from './ReminderButton';
 import styles from './styles';
 import TurnButtons from './TurnButtons';
@@ -69,7 +69,10 @@ const RecallPhase = ({state, turnInput, onReminderPress}) => {
           }
         />
         {phase === 'recallNotice' ? (
-          <RecallNotice />
+          <SceneNotice
+            title="Now it is your turn"
+            message="Tap the way you went at each picture."
+          />
         ) : (
           <StepCounter
             label={`Step ${junction.index} of ${session.junctionCount}`}

@@ -26,13 +26,6 @@ export default StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  noticeBackdrop: {backgroundColor: Colors.backdrop},
-  notice: {
-    maxWidth: '90%',
-    gap: Metrics.smallGap,
-    paddingHorizontal: 32,
-    borderRadius: Metrics.largeRadius,
-  },
   mark: {
     padding: Metrics.cardPadding,
     borderWidth: 6,

@@ -22,13 +22,17 @@ const PhaseScreen = ({state, dispatch, turnInput}) => {
           onContinue={() => dispatch({type: 'instructionsConfirmed'})}
         />
       );
+    case 'studyNotice':
     case 'study':
       return (
         <View style={styles.nonInteractive}>
           <StudyPhase
             session={state.session}
             junctionIndex={state.junctionIndex}
-            onsetTimestamp={state.onsetTimestamp}
+            onsetTimestamp={
+              state.phase === 'study' ? state.onsetTimestamp : null
+            }
+            isNoticeShown={state.phase === 'studyNotice'}
           />
         </View>
       );

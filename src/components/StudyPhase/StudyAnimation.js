@@ -11,7 +11,7 @@ import useRouteProgress from './useRouteProgress';
  * The first-person walk. onsetTimestamp is the start of the junction at
  * junctionIndex; while it is null, the walk waits at that junction's first frame.
  */
-const StudyAnimation = ({session, junctionIndex, onsetTimestamp}) => {
+const StudyAnimation = ({session, junctionIndex, onsetTimestamp, hasCues}) => {
   const {junctions} = session;
   const {ref, viewport, onLayout} = useViewport();
   const progress = useRouteProgress(session, junctionIndex, onsetTimestamp);
@@ -31,12 +31,14 @@ const StudyAnimation = ({session, junctionIndex, onsetTimestamp}) => {
       onLayout={onLayout}
       style={sceneStyles.scene}>
       {viewport && <MovingStreet camera={camera} viewport={viewport} />}
-      <JunctionCues
-        junction={junctions[junctionIndex - 1]}
-        progress={progress}
-        camera={camera}
-        viewport={viewport}
-      />
+      {hasCues && (
+        <JunctionCues
+          junction={junctions[junctionIndex - 1]}
+          progress={progress}
+          camera={camera}
+          viewport={viewport}
+        />
+      )}
     </View>
   );
 };

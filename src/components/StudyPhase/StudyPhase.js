@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import SceneNotice from 'common/SceneNotice/SceneNotice';
 import StepCounter from 'common/StepCounter/StepCounter';
 import StudyAnimation from './StudyAnimation';
 
@@ -15,7 +16,13 @@ const usePauseCount = isRunning => {
   return pauseCount;
 };
 
-const StudyPhase = ({session, junctionIndex, onsetTimestamp}) => {
+/** Mounting the street under the notice keeps its drawing time out of the first junction. */
+const StudyPhase = ({
+  session,
+  junctionIndex,
+  onsetTimestamp,
+  isNoticeShown = false,
+}) => {
   // A pause remounts the animation. A stopped native animation reports its last
   // value asynchronously, which would overwrite a reset with setValue.
   const pauseCount = usePauseCount(onsetTimestamp !== null);
@@ -26,10 +33,15 @@ const StudyPhase = ({session, junctionIndex, onsetTimestamp}) => {
         session={session}
         junctionIndex={junctionIndex}
         onsetTimestamp={onsetTimestamp}
+        hasCues={!isNoticeShown}
       />
-      <StepCounter
-        label={`Junction ${junctionIndex} of ${session.junctionCount}`}
-      />
+      {isNoticeShown ? (
+        <SceneNotice title="Get ready" />
+      ) : (
+        <StepCounter
+          label={`Junction ${junctionIndex} of ${session.junctionCount}`}
+        />
+      )}
     </>
   );
 };
