@@ -10,6 +10,8 @@ import Metrics from 'theme/Metrics';
 /**
  * A dialog drawn as an ordinary View. A native Modal would appear above the
  * lock screen, and on Android it would emit the event that pauses a session.
+ *
+ * It has no onAccessibilityEscape, which would dismiss it while its action still runs.
  */
 const Dialog = ({title, message, onDismiss, children}) => {
   const {isCompact} = useLayout();
@@ -20,7 +22,7 @@ const Dialog = ({title, message, onDismiss, children}) => {
         <View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={onDismiss}
+
           style={[styles.dialog, isCompact && styles.compactDialog]}>
           <HeadingText style={!isCompact && styles.title}>{title}</HeadingText>
           {message && <BodyText>{message}</BodyText>}

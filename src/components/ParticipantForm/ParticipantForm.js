@@ -51,6 +51,7 @@ const ParticipantForm = ({navigation, route}) => {
           <Button
             label="Cancel"
             variant="secondary"
+            isDisabled={form.isBusy}
             onPress={navigation.goBack}
           />
           <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />

@@ -27,7 +27,12 @@ const VisitLabelDialog = ({session, onDismiss}) => {
       />
       <SaveErrorNotice error={form.error} />
       <ButtonRow>
-        <Button label="Cancel" variant="secondary" onPress={onDismiss} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isDisabled={form.isBusy}
+          onPress={onDismiss}
+        />
         <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
       </ButtonRow>
     </Dialog>
