@@ -1,6 +1,4 @@
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import FormActions from 'common/FormActions/FormActions';
 import useAction from 'hooks/useAction';
 import Dialog from './Dialog';
 
@@ -9,9 +7,9 @@ const ConfirmDialog = ({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = false,
-  isConfirmDisabled = false,
+  cancelLabel,
+  isDestructive,
+  isConfirmDisabled,
   onConfirm,
   onDismiss,
   children,
@@ -23,22 +21,16 @@ const ConfirmDialog = ({
   return (
     <Dialog title={title} message={message} onDismiss={onDismiss}>
       {children}
-      <SaveErrorNotice error={error} />
-      <ButtonRow>
-        <Button
-          label={cancelLabel}
-          variant="secondary"
-          isDisabled={isBusy}
-          onPress={onDismiss}
-        />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isDisabled={isConfirmDisabled}
-          isBusy={isBusy}
-          onPress={runAction}
-        />
-      </ButtonRow>
+      <FormActions
+        submitLabel={confirmLabel}
+        cancelLabel={cancelLabel}
+        isDestructive={isDestructive}
+        isSubmitDisabled={isConfirmDisabled}
+        isBusy={isBusy}
+        error={error}
+        onSubmit={runAction}
+        onCancel={onDismiss}
+      />
     </Dialog>
   );
 };

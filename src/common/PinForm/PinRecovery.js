@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
+import FormActions from 'common/FormActions/FormActions';
 import Notice from 'common/Notice/Notice';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
 import RecoveryCode, {
   useNewRecoveryCode,
 } from 'common/RecoveryCode/RecoveryCode';
@@ -64,21 +63,13 @@ const PinRecovery = ({onRecovered, onCancel}) => {
         <HeadingText>Choose a new PIN</HeadingText>
         <NewPinFields autoFocus newPin={newPin} />
         <RecoveryCode code={recoveryCode} />
-        <SaveErrorNotice error={error} />
-        <ButtonRow>
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isDisabled={isBusy}
-            onPress={onCancel}
-          />
-          <Button
-            label="Save"
-            isDisabled={!newPin.isConfirmed}
-            isBusy={isBusy}
-            onPress={runAction}
-          />
-        </ButtonRow>
+        <FormActions
+          isSubmitDisabled={!newPin.isConfirmed}
+          isBusy={isBusy}
+          error={error}
+          onSubmit={runAction}
+          onCancel={onCancel}
+        />
       </>
     );
   }

@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import FormActions from 'common/FormActions/FormActions';
 import useAction from 'hooks/useAction';
 import useInactivityTimeout from 'hooks/useInactivityTimeout';
 import useServices from 'hooks/useServices';
@@ -15,7 +13,7 @@ const SecretForm = ({
   renderField,
   verifySecret,
   rejectionMessage,
-  isDestructive = false,
+  isDestructive,
   onVerified,
   onCancel,
   children,
@@ -55,25 +53,16 @@ const SecretForm = ({
         onChangeText: setText,
         onSubmitEditing: canSubmit ? runAction : undefined,
       })}
-      <SaveErrorNotice error={error} />
-      <ButtonRow>
+      <FormActions
+        submitLabel="Confirm"
+        isDestructive={isDestructive}
+        isSubmitDisabled={!canSubmit}
+        isBusy={isBusy}
+        error={error}
+        onSubmit={runAction}
+        onCancel={onCancel}>
         {!isBusy && children}
-        {onCancel && (
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isDisabled={isBusy}
-            onPress={onCancel}
-          />
-        )}
-        <Button
-          label="Confirm"
-          variant={isDestructive ? 'danger' : 'primary'}
-          isDisabled={!canSubmit}
-          isBusy={isBusy}
-          onPress={runAction}
-        />
-      </ButtonRow>
+      </FormActions>
     </>
   );
 };

@@ -1,8 +1,6 @@
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
 import Card from 'common/Card/Card';
+import FormActions from 'common/FormActions/FormActions';
 import Notice from 'common/Notice/Notice';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
 import Page from 'common/Page/Page';
 import PageHeader from 'common/Page/PageHeader';
 import TextField from 'common/TextField/TextField';
@@ -46,16 +44,12 @@ const ParticipantForm = ({navigation, route}) => {
           multiline
           {...form.getFieldProps('note')}
         />
-        <SaveErrorNotice error={form.error} />
-        <ButtonRow>
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isDisabled={form.isBusy}
-            onPress={navigation.goBack}
-          />
-          <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
-        </ButtonRow>
+        <FormActions
+          isBusy={form.isBusy}
+          error={form.error}
+          onSubmit={form.submitForm}
+          onCancel={navigation.goBack}
+        />
       </Card>
     </Page>
   );

@@ -1,7 +1,5 @@
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
 import Dialog from 'common/Dialog/Dialog';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import FormActions from 'common/FormActions/FormActions';
 import TextField from 'common/TextField/TextField';
 import useForm from 'hooks/useForm';
 import useServices from 'hooks/useServices';
@@ -25,16 +23,12 @@ const VisitLabelDialog = ({session, onDismiss}) => {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('visitLabel')}
       />
-      <SaveErrorNotice error={form.error} />
-      <ButtonRow>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          isDisabled={form.isBusy}
-          onPress={onDismiss}
-        />
-        <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
-      </ButtonRow>
+      <FormActions
+        isBusy={form.isBusy}
+        error={form.error}
+        onSubmit={form.submitForm}
+        onCancel={onDismiss}
+      />
     </Dialog>
   );
 };

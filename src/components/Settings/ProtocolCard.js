@@ -1,7 +1,5 @@
-import Button from 'common/Button/Button';
-import ButtonRow from 'common/Button/ButtonRow';
 import Card from 'common/Card/Card';
-import SaveErrorNotice from 'common/Notice/SaveErrorNotice';
+import FormActions from 'common/FormActions/FormActions';
 import {BodyText} from 'common/Text/Text';
 import TextField from 'common/TextField/TextField';
 import {showToast} from 'common/Toast/ToastHost';
@@ -44,10 +42,11 @@ const ProtocolCard = ({settings, reloadSettings}) => {
         inputMode="numeric"
         {...form.getFieldProps('retryCap')}
       />
-      <SaveErrorNotice error={form.error} />
-      <ButtonRow>
-        <Button label="Save" isBusy={form.isBusy} onPress={form.submitForm} />
-      </ButtonRow>
+      <FormActions
+        isBusy={form.isBusy}
+        error={form.error}
+        onSubmit={form.submitForm}
+      />
     </Card>
   );
 };
