@@ -1,16 +1,11 @@
 import {DEFAULT_PROTOCOL, protocolSchema} from 'assessment/protocol';
+import {toSnakeCase} from 'utils/names';
 import {createUuid} from 'utils/uuid';
 import {parseFields} from 'utils/validation';
 import {appendAuditEntry} from './auditLog';
 import {insertRecord, selectRecord, updateRecord} from './records';
 
 const SETTINGS_ID = 1;
-
-const AUDIT_FIELD_NAMES = {
-  studyMsPerJunction: 'study_ms_per_junction',
-  responseTimeoutMs: 'response_timeout_ms',
-  retryCap: 'retry_cap',
-};
 
 export const updateSettings = (transaction, changes) =>
   updateRecord(transaction, 'settings', SETTINGS_ID, changes);
@@ -39,11 +34,11 @@ export const saveSettings = async (transaction, input) => {
   const protocol = parseFields(protocolSchema, input);
   const settings = await getSettings(transaction);
   await updateSettings(transaction, protocol);
-  for (const [name, fieldName] of Object.entries(AUDIT_FIELD_NAMES)) {
+  for (const name of Object.keys(protocol)) {
     if (protocol[name] !== settings[name]) {
       await appendAuditEntry(transaction, {
         action: 'settings_changed',
-        fieldName,
+        fieldName: toSnakeCase(name),
         oldValue: String(settings[name]),
         newValue: String(protocol[name]),
       });
